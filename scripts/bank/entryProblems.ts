@@ -26,16 +26,22 @@ function visibleForms(answer: string, pos: PartOfSpeech): string[] {
   return [answer, ...[...endings].map((end) => answer.slice(0, -1) + end)];
 }
 
-export function exampleShows(word: Word, answer: string) {
+function exampleShows(word: Word, answer: string) {
   const sentence = ` ${word.example.toLowerCase().replace(/[^a-zàèéìòù]+/g, ' ')} `;
+  const ownForms = visibleForms(word.lemma, word.pos);
   return visibleForms(answer.replace(/'/g, ' '), word.pos).some(
-    (form) => form !== word.lemma && sentence.includes(` ${form} `),
+    (form) => !ownForms.includes(form) && sentence.includes(` ${form} `),
   );
 }
 
 /** The words of a list member, without elided articles such as the d' of d'accordo. */
-export const spellableTokens = (member: string) =>
-  member.replace(/[a-z]+'(?=[a-zàèéìòù])/g, '').split(/[ '-]/).filter(Boolean);
+const spellableTokens = (member: string) =>
+  member
+    .replace(/[a-z]+'(?=[a-zàèéìòù])/g, '')
+    .split(/[ '-]/)
+    .filter(Boolean);
+
+export const isWellFormed = (entry: unknown) => v.is(wordSchema, entry);
 
 /** What is wrong with one entry, seen alone. */
 export function entryProblems(entry: unknown, isSpelled: SpellChecker): string[] {

@@ -3,7 +3,10 @@ import { CATEGORY_IDS, LEVELS, PARTS_OF_SPEECH, type Word } from '@/engine/word'
 
 const listMember = v.pipe(
   v.string(),
-  v.regex(/^[a-zàèéìòù]+([ '-][a-zàèéìòù]+)*'?$/, (issue) => `${issue.received} has a stray character`),
+  v.regex(
+    /^[a-zàèéìòù]+([ '-][a-zàèéìòù]+)*'?$/,
+    (issue) => `${issue.received} has a stray character`,
+  ),
 );
 const text = (longest: number) =>
   v.pipe(
