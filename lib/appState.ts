@@ -1,0 +1,29 @@
+import { useSyncExternalStore } from 'react';
+import { AppState, Platform } from 'react-native';
+import { today } from './clock';
+
+/** Tells when the player looks away or comes back, and returns a way to stop listening. */
+export function watchPresence(onChange: (present: boolean) => void) {
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => onChange(state === 'active')),
+  ];
+  if (Platform.OS === 'android') {
+    // The notification shade changes no state on Android; it only takes the focus.
+    subscriptions.push(
+      AppState.addEventListener('blur', () => onChange(false)),
+      AppState.addEventListener('focus', () => onChange(true)),
+    );
+  }
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function watchDate(check: () => void) {
+  const timer = setInterval(check, 60_000);
+  const stopWatching = watchPresence(check);
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
+}
+
+export const useToday = () => useSyncExternalStore(watchDate, today);

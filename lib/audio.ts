@@ -1,0 +1,41 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+
+/** Music sits behind the effects at any volume. */
+const MUSIC_LEVEL = 0.5;
+
+/** Makes the players, which live as long as the app does. */
+export async function openAudio() {
+  await setAudioModeAsync({
+    interruptionMode: 'mixWithOthers',
+    shouldPlayInBackground: false,
+    // False respects the iPhone's silent switch, but would also mute an Android phone on vibrate.
+    playsInSilentMode: Platform.OS !== 'ios',
+  });
+  const music = createAudioPlayer(require('@/assets/sounds/music.mp3'));
+  music.loop = true;
+  const effects = {
+    right: createAudioPlayer(require('@/assets/sounds/right.wav')),
+    wrong: createAudioPlayer(require('@/assets/sounds/wrong.wav')),
+    tick: createAudioPlayer(require('@/assets/sounds/tick.wav')),
+    finish: createAudioPlayer(require('@/assets/sounds/finish.wav')),
+    badge: createAudioPlayer(require('@/assets/sounds/badge.wav')),
+  };
+
+  return {
+    setMusic(playing: boolean, volume: number) {
+      music.volume = volume * MUSIC_LEVEL;
+      if (playing) music.play();
+      else music.pause();
+    },
+    async playEffect(name: keyof typeof effects, volume: number) {
+      const player = effects[name];
+      player.volume = volume;
+      await player.seekTo(0);
+      player.play();
+    },
+  };
+}
+
+export type Audio = Awaited<ReturnType<typeof openAudio>>;
+export type Effect = Parameters<Audio['playEffect']>[0];

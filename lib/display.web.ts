@@ -1,0 +1,14 @@
+import type { Surroundings } from './display';
+
+const DEFAULT_FONT_SIZE = 16;
+const browserTextScale =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
+
+export const useTextScale = () => browserTextScale;
+
+export function dressSurroundings({ theme, language }: Surroundings) {
+  document.documentElement.lang = language;
+  document.documentElement.style.colorScheme = theme.scheme;
+}
+
+export const HAS_NATIVE_ANIMATION = false;

@@ -1,0 +1,2 @@
+/** A phone app may play from the start. */
+export const whenSoundIsAllowed = () => Promise.resolve();

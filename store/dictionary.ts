@@ -1,0 +1,88 @@
+import { create } from 'zustand';
+import { roundsAfter, type RoundRecord } from '@/engine/round';
+import { shardOf, shardRecords, wordsIn, type SavedWord } from '@/storage/dictionary';
+import type { StoredRecord } from '@/storage/record';
+import { disk, saveOrTell } from './disk';
+
+export const useDictionary = create<{ saved: ReadonlyMap<string, SavedWord> }>(() => ({
+  saved: new Map(),
+}));
+
+export const savedWords = () => useDictionary.getState().saved;
+
+export const useSavedWord = (wordId: string) => useDictionary(({ saved }) => saved.get(wordId));
+
+export const showWords = (words: SavedWord[]) =>
+  useDictionary.setState({ saved: new Map(words.map((word) => [word.wordId, word])) });
+
+export const loadDictionary = async () =>
+  showWords((await Promise.all(shardRecords.map(disk.read))).flat());
+
+const writeShard = (shard: StoredRecord<SavedWord[]>) =>
+  disk.write(shard, wordsIn(shard, savedWords().values()));
+
+function change(wordId: string, word: SavedWord | null) {
+  const saved = new Map(savedWords());
+  if (word) saved.set(wordId, word);
+  else saved.delete(wordId);
+  useDictionary.setState({ saved });
+  const shard = shardOf(wordId);
+  return saveOrTell(shard.name, () => writeShard(shard));
+}
+
+export const restoreWord = (word: SavedWord) => change(word.wordId, word);
+
+export const removeWord = (wordId: string) => change(wordId, null);
+
+export const saveWord = (wordId: string) =>
+  change(
+    wordId,
+    savedWords().get(wordId) ?? {
+      wordId,
+      savedAt: Date.now(),
+      note: '',
+      reviewCorrect: 0,
+      reviewWrong: 0,
+    },
+  );
+
+export async function saveNote(wordId: string, note: string) {
+  const word = savedWords().get(wordId);
+  if (word && word.note !== note) await change(wordId, { ...word, note });
+}
+
+const reviewsAmong = (rounds: readonly RoundRecord[]) =>
+  rounds.filter(({ mode }) => mode === 'review');
+
+const savedWordsAskedIn = (rounds: readonly RoundRecord[]) =>
+  new Set(
+    rounds.flatMap(({ answers }) =>
+      answers.flatMap(({ wordId }) => savedWords().get(wordId) ?? []),
+    ),
+  );
+
+/** Safe to repeat. */
+export function countReviews(finished: readonly RoundRecord[]) {
+  const reviews = reviewsAmong(finished);
+  if (reviews.length === 0) return;
+  const saved = new Map(savedWords());
+  for (const word of savedWordsAskedIn(reviews)) {
+    const answers = roundsAfter(reviews, word.lastRoundId).flatMap((round) =>
+      round.answers.filter(({ wordId }) => wordId === word.wordId),
+    );
+    const correct = answers.filter((answer) => answer.correct).length;
+    saved.set(word.wordId, {
+      ...word,
+      reviewCorrect: word.reviewCorrect + correct,
+      reviewWrong: word.reviewWrong + answers.length - correct,
+      lastRoundId: reviews.at(-1)?.id,
+    });
+  }
+  useDictionary.setState({ saved });
+}
+
+export async function writeReviews(finished: readonly RoundRecord[]) {
+  const reviewed = [...savedWordsAskedIn(reviewsAmong(finished))];
+  for (const shard of new Set(reviewed.map(({ wordId }) => shardOf(wordId))))
+    await writeShard(shard);
+}
