@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Launch options for the system's own Chromium. */
+export function systemChromium(moreArgs: string[] = []) {
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-quic', '--disable-gpu', ...moreArgs] };
+}
