@@ -1,6 +1,5 @@
 import type { Bank } from './bank';
 import { hashText, pick, shuffle, type Random } from './random';
-import { sharedEnd, sharedStart } from './text';
 import {
   acceptedAnswers,
   askableRelations,
@@ -10,7 +9,7 @@ import {
   type Relation,
   type Word,
 } from './word';
-import { isReflexive, sharesStem } from './wordForm';
+import { createSpellingGap, isReflexive, sharesStem } from './wordForm';
 
 export interface Question {
   wordId: string;
@@ -26,6 +25,15 @@ export interface Question {
   answer: string;
   accepted: string[];
 }
+
+/** What counts against a fair distractor. Luck adds up to 100, so only the larger costs always win. */
+const COSTS = {
+  otherVerbForm: 10_000,
+  farFromPromptLevel: 1000,
+  sameFieldAsAnother: 500,
+  spelling: 35,
+  levelFromAnswer: 30,
+};
 
 export function fairDistractors(word: Word, bank: Bank): Word[] {
   const category = bank.words(word.categoryId);
@@ -47,17 +55,14 @@ function preferring<T>(items: T[], isPreferred: (item: T) => boolean) {
 
 /** Ranks distractors so that neither level nor spelling sets the answer apart. Lower is better. */
 function createMismatchScale(word: Word, answer: string, bank: Bank) {
-  const ending = (text: string) => Math.min(sharedEnd(word.lemma, text), 6);
-  const start = (text: string) => Math.min(sharedStart(word.lemma, text), 3);
-  const [answerEnding, answerStart] = [ending(answer), start(answer)];
+  const spellingGap = createSpellingGap(word.lemma, answer);
   const reflexive = isReflexive(answer, word.pos);
   const answerLevel = bank.words(word.categoryId).find(({ lemma }) => lemma === answer)?.level;
   return ({ lemma, level }: Word) =>
-    (isReflexive(lemma, word.pos) === reflexive ? 0 : 10_000) +
-    (Math.abs(level - word.level) > 1 ? 1000 : 0) +
-    (answerLevel ? 30 * Math.abs(level - answerLevel) : 0) +
-    35 * Math.abs(ending(lemma) - answerEnding) +
-    25 * Math.abs(start(lemma) - answerStart);
+    (isReflexive(lemma, word.pos) === reflexive ? 0 : COSTS.otherVerbForm) +
+    (Math.abs(level - word.level) > 1 ? COSTS.farFromPromptLevel : 0) +
+    (answerLevel ? COSTS.levelFromAnswer * Math.abs(level - answerLevel) : 0) +
+    COSTS.spelling * spellingGap(lemma);
 }
 
 function chooseOptions(word: Word, relation: Relation, count: number, bank: Bank, random: Random) {
@@ -79,7 +84,8 @@ function chooseOptions(word: Word, relation: Relation, count: number, bank: Bank
     options.push(best.other.lemma);
     candidates = candidates.filter((candidate) => candidate !== best);
     // Two distractors that mean the same would rule each other out.
-    for (const rest of candidates) if (rest.other.field === best.other.field) rest.cost += 500;
+    for (const rest of candidates)
+      if (rest.other.field === best.other.field) rest.cost += COSTS.sameFieldAsAnother;
   }
   return { answer, options: shuffle(options, random) };
 }

@@ -1,4 +1,4 @@
-import { sharedStart, withoutAccents } from './text';
+import { sharedEnd, sharedStart, withoutAccents } from './text';
 import type { PartOfSpeech } from './word';
 
 const SHORTEST_STEM = 4;
@@ -14,4 +14,17 @@ export function sharesStem(a: string, b: string) {
   const [short, long] = first.length < second.length ? [first, second] : [second, first];
   if (short.length < SHORTEST_STEM) return false;
   return long.includes(short) || sharedStart(first, second) > SHORTEST_STEM;
+}
+
+/** Measures how far a word is from `answer` in length, and in how much it looks like `prompt`. */
+export function createSpellingGap(prompt: string, answer: string) {
+  const triples = Array.from(prompt.slice(2), (_, index) => prompt.slice(index, index + 3));
+  const traits = [
+    (text: string) => text.length / 6,
+    (text: string) => Math.min(sharedStart(prompt, text), 3),
+    (text: string) => Math.min(sharedEnd(prompt, text), 3),
+    (text: string) => triples.filter((triple) => text.includes(triple)).length,
+  ].map((measure) => ({ measure, ofAnswer: measure(answer) }));
+  return (text: string) =>
+    traits.reduce((gap, { measure, ofAnswer }) => gap + Math.abs(measure(text) - ofAnswer), 0);
 }
