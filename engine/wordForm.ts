@@ -6,14 +6,21 @@ const SHORTEST_STEM = 4;
 export const isReflexive = (text: string, pos: PartOfSpeech) =>
   pos === 'verb' && /rs(i|ene|ela)$/.test(text);
 
-const stemOf = (text: string) => withoutAccents(text).replace(/([aei]r(e|si)|[aeiou]+)$/, '');
+const stemOf = (text: string) =>
+  withoutAccents(text).replace(
+    /([aei]r(e|si)|[ai]mento|a?zione|[ai]bile|evole|ezza|[aeiou]+)$/,
+    '',
+  );
 
-/** Whether a player would see one word inside the other, as in possibile and impossibile. */
+/** Whether a player would see one stem in both, as in includere and escludere. */
 export function sharesStem(a: string, b: string) {
   const [first, second] = [stemOf(a), stemOf(b)];
   const [short, long] = first.length < second.length ? [first, second] : [second, first];
   if (short.length < SHORTEST_STEM) return false;
-  return long.includes(short) || sharedStart(first, second) > SHORTEST_STEM;
+  return (
+    long.includes(short) ||
+    Math.max(sharedStart(first, second), sharedEnd(first, second)) >= SHORTEST_STEM
+  );
 }
 
 /** Measures how far a word is from `answer` in length, and in how much it looks like `prompt`. */
