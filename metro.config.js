@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder ships with the app.
 config.resolver.assetExts.push('wasm');
+// Exports inline this setting, and Metro's cache would go on serving the previous value.
+config.cacheVersion = `promo:${process.env.EXPO_PUBLIC_PROMO_URL}`;
 
 module.exports = config;

@@ -10,12 +10,12 @@ import { Navigation } from './Navigation';
 
 function Column() {
   const styles = useStyles();
-  const Overlays = useLaunch(({ rest }) => rest?.Overlays);
+  const rest = useLaunch((state) => state.rest);
   return (
     <View style={styles.window}>
       <View style={styles.column}>
         <Navigation />
-        {Overlays && <Overlays />}
+        {rest && <rest.Overlays />}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ const release = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = release.resolver.assetExts;
+config.cacheVersion = release.cacheVersion;
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

@@ -8,6 +8,7 @@ import {
   lastAnswer,
   roundsAfter,
   scoreToBeat,
+  type Answer,
   type RoundRecord,
 } from './round';
 import type { Stats } from './stats';
@@ -26,18 +27,22 @@ export interface Progress {
   stats: Tally<Stats>;
 }
 
-function addAnswers(stats: Stats, round: RoundRecord): Stats {
+export function addAnswers(
+  stats: Stats,
+  answers: Pick<Answer, 'categoryId' | 'relation' | 'correct'>[],
+  playedAt: number,
+): Stats {
   const categories = { ...stats.categories };
   const correctByRelation = { ...stats.correctByRelation };
-  for (const { categoryId, relation, correct } of round.answers) {
+  for (const { categoryId, relation, correct } of answers) {
     categories[categoryId] = {
       attempts: (categories[categoryId]?.attempts ?? 0) + 1,
       correct: (categories[categoryId]?.correct ?? 0) + Number(correct),
-      lastPlayed: round.startedAt,
+      lastPlayed: playedAt,
     };
     correctByRelation[relation] += Number(correct);
   }
-  const marks = [...stats.recentMarks, ...round.answers.map(({ correct }) => correct)];
+  const marks = [...stats.recentMarks, ...answers.map(({ correct }) => correct)];
   return { ...stats, categories, correctByRelation, recentMarks: marks.slice(-RECENT_MARKS) };
 }
 
@@ -96,7 +101,7 @@ export function countRounds(
   const memory = catchUp(progress.memory, rounds, (total, round) => remember(total, round.answers));
   const days = catchUp(progress.days, rounds, (total, round) => countDays(total, round.answers));
   const stats = catchUp(progress.stats, rounds, (total, round) => {
-    let next = addDaily(addResult(addAnswers(total, round), round), round);
+    let next = addDaily(addResult(addAnswers(total, round.answers, round.startedAt), round), round);
     const day = lastAnswer(round)?.day;
     if (day !== undefined) {
       const dayRun = runAround(days.total, day);

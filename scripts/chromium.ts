@@ -11,5 +11,8 @@ export function systemChromium(moreArgs: string[] = []) {
     NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-quic', '--disable-gpu', ...moreArgs] };
+  return {
+    executablePath,
+    args: ['--disable-quic', '--disable-gpu', '--font-render-hinting=none', ...moreArgs],
+  };
 }

@@ -7,11 +7,12 @@ export function expoExport(
   args: string[],
   env: Record<string, string> = {},
 ) {
-  console.log(`Exporting ${project === '.' ? 'the release entry' : project} to ${outputDir}`);
+  console.log(`Exporting to ${project}/${outputDir}`);
   execFileSync(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', project, '--output-dir', outputDir, ...args],
+    [require.resolve('expo/bin/cli'), 'export', '--output-dir', outputDir, ...args],
     {
+      cwd: project,
       stdio: ['ignore', 'ignore', 'inherit'],
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     },

@@ -14,7 +14,7 @@ interface Props {
 export function FigureCard({ icon, tone, figure, caption }: Props) {
   return (
     <Card accessible role="group" aria-label={`${caption}: ${figure}`} style={styles.card}>
-      <Icon name={icon} color={tone} />
+      <Icon name={icon} color={tone === 'amber' ? 'star' : tone} />
       <Text variant="figure">{figure}</Text>
       <Text variant="caption" color="muted" centered>
         {caption}

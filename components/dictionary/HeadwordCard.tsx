@@ -29,7 +29,7 @@ export function HeadwordCard({ entry }: { entry: Entry }) {
           >
             {lemma}
           </Text>
-          {word && <Text color="white">{word.gloss}</Text>}
+          {word && <Text color="white">{`${t(`pos.${word.pos}`)} · ${word.gloss}`}</Text>}
         </View>
         {pronounce && (
           <IconButton
@@ -44,7 +44,7 @@ export function HeadwordCard({ entry }: { entry: Entry }) {
       {entry.categoryId && (
         <View style={layout.wrap}>
           <Tag tone="glass" icon="folder-open-outline" text={t(`category.${entry.categoryId}`)} />
-          {word && <Tag tone="glass" text={t(`pos.${word.pos}`)} />}
+
           {word && <Tag tone="glass" text={t(`level.${word.level}`)} />}
         </View>
       )}

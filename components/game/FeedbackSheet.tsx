@@ -45,7 +45,7 @@ export function FeedbackSheet({ question, answer, isLast, onContinue }: Props) {
 
   return (
     <View style={[styles.sheet, { backgroundColor }]}>
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={layout.tightStack}>
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.lines}>
         <View style={layout.row}>
           <Icon name={icon} size={28} color={tone} />
           <View role="alert" style={layout.fill}>
@@ -82,6 +82,7 @@ export function FeedbackSheet({ question, answer, isLast, onContinue }: Props) {
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: space.sm },
   sheet: {
     maxHeight: '55%',
     gap: space.md,

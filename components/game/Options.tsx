@@ -33,7 +33,13 @@ function OptionRow({ option, state, onChoose }: RowProps) {
       onPress={() => onChoose(option)}
       style={[layout.tightRow, styles.row, styles[state]]}
     >
-      <Text weight="medium" color={TEXT_COLORS[state]} fitBeside={96} style={layout.fill}>
+      <Text
+        variant="heading"
+        weight="medium"
+        color={TEXT_COLORS[state]}
+        fitBeside={96}
+        style={layout.fill}
+      >
         {option}
       </Text>
       {isMarked && <Icon name={markLook(state === 'right').icon} size={24} color="onAction" />}
