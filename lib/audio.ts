@@ -4,6 +4,10 @@ import { Platform } from 'react-native';
 /** Music sits behind the effects at any volume. */
 const MUSIC_LEVEL = 0.5;
 
+/** A browser downloads each sound at once, so that it still plays offline. */
+const playerFor = (sound: number) =>
+  createAudioPlayer(sound, { downloadFirst: Platform.OS === 'web' });
+
 /** Makes the players, which live as long as the app does. */
 export async function openAudio() {
   await setAudioModeAsync({
@@ -12,14 +16,14 @@ export async function openAudio() {
     // False respects the iPhone's silent switch, but would also mute an Android phone on vibrate.
     playsInSilentMode: Platform.OS !== 'ios',
   });
-  const music = createAudioPlayer(require('@/assets/sounds/music.mp3'));
+  const music = playerFor(require('@/assets/sounds/music.mp3'));
   music.loop = true;
   const effects = {
-    right: createAudioPlayer(require('@/assets/sounds/right.wav')),
-    wrong: createAudioPlayer(require('@/assets/sounds/wrong.wav')),
-    tick: createAudioPlayer(require('@/assets/sounds/tick.wav')),
-    finish: createAudioPlayer(require('@/assets/sounds/finish.wav')),
-    badge: createAudioPlayer(require('@/assets/sounds/badge.wav')),
+    right: playerFor(require('@/assets/sounds/right.wav')),
+    wrong: playerFor(require('@/assets/sounds/wrong.wav')),
+    tick: playerFor(require('@/assets/sounds/tick.wav')),
+    finish: playerFor(require('@/assets/sounds/finish.wav')),
+    badge: playerFor(require('@/assets/sounds/badge.wav')),
   };
 
   return {

@@ -38,8 +38,7 @@ export async function startSound() {
     if (round?.state !== before?.state) syncMusic();
     if (round && before && round.answers.length > before.answers.length) cueAnswer(round);
   });
-  await whenSoundIsAllowed();
   // The game works without sound.
-  audio = await openAudio().catch(() => undefined);
+  [audio] = await Promise.all([openAudio().catch(() => undefined), whenSoundIsAllowed()]);
   syncMusic();
 }
