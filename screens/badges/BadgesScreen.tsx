@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BadgeSlot } from '@/components/badges/BadgeSlot';
@@ -7,6 +6,7 @@ import { useBadgeStandings } from '@/components/badges/useBadgeStandings';
 import { useT } from '@/components/core/appearance';
 import { Card } from '@/components/core/Card';
 import { Frame } from '@/components/core/Frame';
+import { List } from '@/components/core/List';
 import { GradientHeader } from '@/components/core/GradientHeader';
 import { Meter } from '@/components/core/Meter';
 import { Text } from '@/components/core/Text';
@@ -38,7 +38,7 @@ export function BadgesScreen() {
         </Card>
       }
     >
-      <FlashList
+      <List
         data={standings}
         numColumns={5}
         contentContainerStyle={styles.grid}

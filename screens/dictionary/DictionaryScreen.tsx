@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '@/components/core/appearance';
@@ -6,6 +5,7 @@ import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Field, VERBATIM } from '@/components/core/Field';
 import { Frame } from '@/components/core/Frame';
+import { List } from '@/components/core/List';
 import { GradientHeader } from '@/components/core/GradientHeader';
 import { IconButton } from '@/components/core/IconButton';
 import { Segments } from '@/components/core/Segments';
@@ -19,8 +19,6 @@ import { SHELVES, useShelf, type Shelf } from '@/store/shelves';
 import { space } from '@/theme';
 
 const renderEntry = ({ item }: { item: Entry }) => <EntryCard entry={item} />;
-// Left on, FlashList shifts the rows whenever a search reorders them.
-const NO_POSITION_KEEPING = { disabled: true };
 
 function ReviewButton({ saved }: { saved: IndexRow[] }) {
   const t = useT();
@@ -104,13 +102,11 @@ export function DictionaryScreen() {
 
   return (
     <Frame cap="deep" holdsList>
-      <FlashList
+      <List
         data={entries}
         renderItem={renderEntry}
         ListHeaderComponent={header}
         ListEmptyComponent={nothing}
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        keyboardShouldPersistTaps="handled"
       />
     </Frame>
   );

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '@/components/core/appearance';
 import { Frame } from '@/components/core/Frame';
+import { List } from '@/components/core/List';
 import { InnerHeader } from '@/components/core/InnerHeader';
 import { AnswerCard } from '@/components/results/AnswerCard';
 import { deckSourceOf } from '@/engine/round';
@@ -24,7 +24,7 @@ export function AnswersScreen() {
         />
       }
     >
-      <FlashList
+      <List
         data={round.answers}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
