@@ -78,7 +78,7 @@ export function Navigation() {
 
   function onReady() {
     onFirstScreen();
-    void followChallengeLinks(() => showToast({ message: t('challenge.linkWaits') }));
+    void followChallengeLinks(() => showToast({ message: t('home.linkWaits') }));
   }
 
   return (

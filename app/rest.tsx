@@ -1,8 +1,11 @@
 // Everything that Home does not need. On the web this is one download, after which all works offline.
+import en from '@/assets/texts/en.json';
+import it from '@/assets/texts/it.json';
 import { DialogHost } from '@/components/core/DialogHost';
 import { ToastHost } from '@/components/core/ToastHost';
 import { watchPresence } from '@/lib/appState';
 import { onReconnect } from '@/lib/connection';
+import { addTexts } from '@/lib/language';
 import { followOtherWindows } from '@/lib/otherWindows';
 import { sendOutbox } from '@/store/gameNetwork';
 import { loadProgress } from '@/store/progress';
@@ -41,6 +44,7 @@ export function Overlays() {
 }
 
 export async function startUp() {
+  addTexts({ en, it });
   await loadProgress();
   restoreRound();
   watchPresence((present) => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 function belongsElsewhere({ key, target, repeat, ctrlKey, metaKey, altKey }: KeyboardEvent) {
   const owner = key === 'Enter' ? 'input, button:enabled, [aria-modal]' : 'input, [aria-modal]';
@@ -15,7 +15,7 @@ export function useKeys(onKey: (key: string) => void) {
   const handle = useEffectEvent((event: KeyboardEvent) => {
     if (!belongsElsewhere(event)) onKey(event.key);
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent) => handle(event);
     document.addEventListener('keydown', listener, true);
     return () => document.removeEventListener('keydown', listener, true);

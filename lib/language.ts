@@ -1,11 +1,12 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
-import en from '@/assets/texts/en.json';
-import it from '@/assets/texts/it.json';
+import type laterTexts from '@/assets/texts/en.json';
+import en from '@/assets/texts/home.en.json';
+import it from '@/assets/texts/home.it.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof laterTexts };
   }
 }
 
@@ -21,6 +22,12 @@ export const TRANSLATORS = { en: i18n.getFixedT('en'), it: i18n.getFixedT('it') 
 
 export type Language = keyof typeof TRANSLATORS;
 export type Translate = (typeof TRANSLATORS)[Language];
+
+/** Start-up loads only Home's texts. This adds those of every other screen. */
+export function addTexts(texts: Record<Language, typeof laterTexts>) {
+  for (const [language, bundle] of Object.entries(texts))
+    i18n.addResourceBundle(language, 'translation', bundle);
+}
 
 /** The first of the device's languages that Ossia speaks. */
 export const bestLanguage = (locales: readonly { languageCode: string | null }[]) =>

@@ -1,4 +1,4 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type glyphs from '@/assets/fonts/Ionicons.json';
 import { palettes } from './colors';
 
 export * from './colors';
@@ -19,4 +19,4 @@ export const themes = {
 } as const;
 
 export type Theme = (typeof themes)[keyof typeof themes];
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;

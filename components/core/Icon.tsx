@@ -1,6 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphs from '@/assets/fonts/Ionicons.json';
 import type { ColorName, IconName } from '@/theme';
 import { useColors } from './appearance';
+
+/** Only the icons in use. After naming a new one, run `npm run assets:fonts`. */
+const Ionicons = createIconSet(glyphs, 'ossia-icons', require('@/assets/fonts/Ionicons.ttf'));
 
 interface Props {
   name: IconName;

@@ -22,7 +22,7 @@ export function NetworkState({ status, onRetry }: { status: NetworkStatus; onRet
         >
           <Button
             icon="people"
-            label={t('challenge.friend')}
+            label={t('home.challengeFriend')}
             onPress={() => go.to('ChallengeHub')}
           />
         </EmptyState>

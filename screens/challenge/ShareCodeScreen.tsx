@@ -11,7 +11,7 @@ export function ShareCodeScreen({ route }: ScreenProps<'ShareCode'>) {
   const t = useT();
   const isDaily = useStats().lastDaily?.code === code;
   return (
-    <Frame header={<InnerHeader title={t(isDaily ? 'home.daily' : 'challenge.friend')} />}>
+    <Frame header={<InnerHeader title={t(isDaily ? 'home.daily' : 'home.challengeFriend')} />}>
       <CodeCard code={code} />
       <Notice message={t(isDaily ? 'challenge.dailyHint' : 'challenge.shareHint')} />
     </Frame>

@@ -50,7 +50,7 @@ function HomeHero() {
           <IconButton
             icon="settings-outline"
             color="white"
-            label={t('settings.title')}
+            label={t('home.settings')}
             onPress={() => go.to('Settings')}
             style={square}
           />
@@ -110,7 +110,7 @@ export function HomeScreen() {
         <StartTile
           {...MODE_LOOKS.challenge}
           title={t('home.multiplayer')}
-          caption={t('challenge.friend')}
+          caption={t('home.challengeFriend')}
           onPress={() => go.to('ChallengeHub')}
         />
         <StatusChip
@@ -122,7 +122,7 @@ export function HomeScreen() {
         <StatusChip
           icon="diamond"
           tone={premium ? 'green' : 'amber'}
-          label={t(premium ? 'premium.active' : 'premium.get')}
+          label={t(premium ? 'home.premiumActive' : 'home.getPremium')}
           onPress={() => go.to('Premium')}
         />
       </Grid>

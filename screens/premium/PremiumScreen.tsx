@@ -39,7 +39,7 @@ export function PremiumScreen({ route }: ScreenProps<'Premium'>) {
         <Notice
           tone="green"
           icon="checkmark-circle"
-          title={t('premium.active')}
+          title={t('home.premiumActive')}
           message={t('premium.activeHint')}
         />
       ) : (

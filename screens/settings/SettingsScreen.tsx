@@ -23,7 +23,7 @@ export function SettingsScreen() {
   const words = t('common.words', { count: sum(CATEGORIES.map(({ wordCount }) => wordCount)) });
 
   return (
-    <Frame header={<InnerHeader title={t('settings.title')} />}>
+    <Frame header={<InnerHeader title={t('home.settings')} />}>
       <SettingGroup title={t('settings.sound')}>
         <SwitchRow
           icon="musical-notes-outline"
@@ -100,7 +100,7 @@ export function SettingsScreen() {
       <SettingGroup title={t('settings.about')}>
         <LinkRow
           icon="diamond-outline"
-          label={t(premium ? 'premium.active' : 'premium.get')}
+          label={t(premium ? 'home.premiumActive' : 'home.getPremium')}
           onPress={() => go.to('Premium')}
         />
         <LinkRow

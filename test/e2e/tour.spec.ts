@@ -1,6 +1,4 @@
 // Visits every screen, state and dialog, and checks each with axe and for broken layout.
-import en from '@/assets/texts/en.json';
-import it from '@/assets/texts/it.json';
 import { encodeChallenge } from '@/engine/challengeCode';
 import { localDayOf } from '@/engine/days';
 import { playedRecords, PREMIUM, savedWordRecords } from '@/scripts/bench/madeUpPlay';
@@ -8,6 +6,7 @@ import { RELEASE_URL } from './support/addresses';
 import { inspect } from './support/inspect';
 import { words } from './support/player';
 import { expect, test } from './support/test';
+import { en, it } from './support/translations';
 
 const SETUPS = [
   { name: 'light-en', t: en, options: {} },
@@ -65,7 +64,7 @@ for (const { name, t, textSize, options } of SETUPS) {
       await player.tab(t.tabs.Home);
       for (const [screen, label] of [
         ['training', t.mode.training],
-        ['premium', t.premium.get],
+        ['premium', t.home.getPremium],
         ['hub', t.home.multiplayer],
       ]) {
         await player.tap(label);
@@ -170,7 +169,7 @@ for (const { name, t, textSize, options } of SETUPS) {
       await player.control('radio', t.mode.sixty).click();
       await look('board');
       await player.tab(t.tabs.Home);
-      await player.tap(t.settings.title);
+      await player.tap(t.home.settings);
       await look('settings');
       await player.tap(t.data.reset);
       await look('reset');
@@ -187,7 +186,7 @@ for (const { name, t, textSize, options } of SETUPS) {
     test('a buyer', async ({ player, page }) => {
       const look = looker(page, 'buy');
       await player.open();
-      await player.tap(t.premium.get, t.premium.restore);
+      await player.tap(t.home.getPremium, t.premium.restore);
       await look('offer');
       await player.tap(t.premium.buyFor);
       await look('unlocked');

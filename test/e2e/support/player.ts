@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-import en from '@/assets/texts/en.json';
 import { acceptedAnswers } from '@/engine/word';
 import { allWords, readBank } from '@/scripts/bank/bankFolder';
 import { asStoredText, WELCOMED } from '@/scripts/bench/madeUpPlay';
 import { DEV_URL } from './addresses';
+import { en } from './translations';
 
 export const bank = readBank();
 export const words = allWords(bank);
