@@ -25,7 +25,11 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts', '!**/test/native/**'],
-      transform: { '\\.tsx?$': createBabelTransform('ios') },
+      transform: { '\\.[jt]sx?$': createBabelTransform('ios') },
+      // The MP3 decoder ships only as ES modules.
+      transformIgnorePatterns: [
+        '/node_modules/(?!mpg123-decoder|@wasm-audio-decoders|simple-yenc)',
+      ],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     },

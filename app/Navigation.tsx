@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useAppearance, useT } from '@/components/core/appearance';
 import type { Routes, TabRoutes } from '@/lib/navigation';
@@ -15,8 +16,8 @@ import { onFirstScreen } from './launch';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 
-// Already so on phones. In a browser it takes hidden tabs out of the keyboard's path.
-enableScreens();
+// The default on phones. In a browser it removes inactive tabs from the keyboard focus order.
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();

@@ -6,7 +6,7 @@ import { RELEASE_URL } from './support/addresses';
 import { inspect } from './support/inspect';
 import { words } from './support/player';
 import { expect, test } from './support/test';
-import { en, it } from './support/translations';
+import { en, it } from '../support/translations';
 
 const SETUPS = [
   { name: 'light-en', t: en, options: {} },

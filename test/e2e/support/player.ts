@@ -3,7 +3,7 @@ import { acceptedAnswers } from '@/engine/word';
 import { allWords, readBank } from '@/scripts/bank/bankFolder';
 import { asStoredText, WELCOMED } from '@/scripts/bench/madeUpPlay';
 import { DEV_URL } from './addresses';
-import { en } from './translations';
+import { en } from '../../support/translations';
 
 export const bank = readBank();
 export const words = allWords(bank);
