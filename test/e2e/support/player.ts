@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { acceptedAnswers } from '@/engine/word';
 import { allWords, readBank } from '@/scripts/bank/bankFolder';
 import { asStoredText, WELCOMED } from '@/scripts/bench/madeUpPlay';
+import { waitForStartup } from '@/scripts/waitForStartup';
 import { DEV_URL } from './addresses';
 import { en } from '../../support/translations';
 
@@ -25,7 +26,7 @@ export class Player {
     await this.page.addInitScript((entries) => {
       if (localStorage.length === 0) Object.assign(localStorage, entries);
     }, stored);
-    await this.page.goto(url, { waitUntil: 'networkidle' });
+    await Promise.all([waitForStartup(this.page), this.page.goto(url)]);
   }
 
   control = (role, name) => this.page.getByRole(role, { name: startingWith(name) });

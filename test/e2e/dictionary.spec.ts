@@ -1,0 +1,92 @@
+import { PREMIUM, savedWordRecords } from '@/scripts/bench/madeUpPlay';
+import { bank } from './support/player';
+import { expect, test } from './support/test';
+
+const [verb] = bank.words('verbs');
+const [scienceWord] = bank.words('science');
+
+async function openDictionary(player, wordIds: string[], note = '') {
+  await player.open({ records: [PREMIUM, ...savedWordRecords(wordIds, note)] });
+  await player.tab('Dictionary');
+}
+
+test('search ignores case and accents', async ({ player, page }) => {
+  await openDictionary(player, ['felicità.noun', 'veloce.adj']);
+  await page.getByRole('textbox').fill('FELICITA');
+  await expect(player.button('veloce')).toBeHidden();
+  await expect(player.button('felicità')).toBeVisible();
+});
+
+test('the category filter hides other categories', async ({ player, page }) => {
+  await openDictionary(player, [verb.id, 'veloce.adj']);
+  await player.tap('Category');
+  await page.getByRole('dialog').getByText('Verbs').click();
+  await expect(player.button(verb.lemma)).toBeVisible();
+  await expect(player.button('veloce')).toBeHidden();
+});
+
+test('Review says how many more words it needs', async ({ player }) => {
+  await openDictionary(player, ['veloce.adj']);
+  await expect(player.button('Save 3 more words to review')).toBeDisabled();
+});
+
+test('a note survives a reload', async ({ player, page }) => {
+  const note = '<b>Perché</b> 🦋';
+  await openDictionary(player, ['veloce.adj']);
+  await player.tap('veloce');
+  await player.control('textbox', 'Personal note').fill(note);
+  await page.reload();
+  await player.tab('Dictionary');
+  await player.tap('veloce');
+  await expect(player.control('textbox', 'Personal note')).toHaveValue(note);
+});
+
+test('Undo restores a removed word with its note', async ({ player }) => {
+  await openDictionary(player, ['veloce.adj'], 'Una nota');
+  await player.tap('veloce', 'Remove from dictionary', 'Undo');
+  await expect(player.control('textbox', 'Personal note')).toHaveValue('Una nota');
+});
+
+test('a word removed from the bank keeps its note', async ({ player }) => {
+  await openDictionary(player, ['obsolescentissimo.adj'], 'Una nota');
+  await player.tap('obsolescentissimo. word no longer available');
+  await expect(player.control('textbox', 'Personal note')).toHaveValue('Una nota');
+});
+
+test('a synonym with an entry opens that entry', async ({ player, page }) => {
+  await openDictionary(player, ['veloce.adj']);
+  await player.tap('veloce');
+  await page.getByLabel('lesto', { exact: true }).click();
+  await expect(player.text(bank.find('lesto.adj').definition)).toBeVisible();
+});
+
+test('a locked word opens Premium', async ({ player, page }) => {
+  await player.open();
+  await player.tab('Dictionary');
+  await player.tap('Browse all words');
+  await page.getByRole('textbox').fill(scienceWord.lemma);
+  await player.tap(`${scienceWord.lemma}. Unlock with Premium`);
+  await expect(player.text('Includes Science')).toBeVisible();
+});
+
+test('"Practise these words" asks the missed words', async ({ player }) => {
+  const getPrompts = (questions) => questions.map(({ prompt }) => prompt).sort();
+  await player.open();
+  await player.startRound('Easy');
+  const missedQuestions = await player.play('---');
+  await player.tap('Practise these words');
+  expect(getPrompts(await player.play('---'))).toEqual(getPrompts(missedQuestions));
+});
+
+test('a question report holds its words and the bank version', async ({ player }) => {
+  await player.open();
+  await player.startRound('Medium');
+  const [{ prompt, options }] = await player.play('--');
+  await player.tap('Review answers', `Report the question on ${prompt}`);
+  expect((await player.clipboard()).split('\n')).toEqual([
+    'Ossia: a question to check',
+    expect.stringContaining(prompt),
+    `Words: ${options.join(', ')}`,
+    expect.stringMatching(/^Word bank version \d+$/),
+  ]);
+});
