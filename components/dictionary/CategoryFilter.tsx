@@ -38,6 +38,7 @@ export function CategoryFilter({ value, onChange }: Props) {
           onChange={({ scope }) => onChange(scope)}
           autoScroll={false}
           inverted={false}
+          renderRightIcon={() => null}
           style={styles.filter}
           containerStyle={styles.list}
           activeColor={styles.chosen.backgroundColor}

@@ -20,10 +20,10 @@ export const test = base.extend({
           'request',
           (request) => isOwn(request.url()) || strayRequests.push(request.url()),
         );
-        watched.on(
-          'console',
-          (message) => message.type() === 'error' && errors.push(message.text()),
-        );
+        watched.on('console', (message) => {
+          if (message.type() === 'error')
+            errors.push(`${message.text()} ${message.location().url}`);
+        });
         watched.on('weberror', (error) => errors.push(error.error().message));
       }
       watch(context);
