@@ -42,6 +42,8 @@ function applyJournal() {
 async function writeJournalThrough() {
   const ended = endedRounds();
   if (ended.length === 0) return;
+  // A round may have been appended since the last call to commitJournal.
+  applyJournal();
   // Taken now, so that no record on disk gets ahead of the journal on disk.
   const progress = currentProgress();
   await journal.write();
@@ -63,9 +65,12 @@ let writing = Promise.resolve();
 export const saveProgress = () =>
   saveOrTell('progress', () => (writing = writing.then(writeJournalThrough, writeJournalThrough)));
 
-/** The totals in memory change at once; the promise is for the disk. */
-export function recordRound(round: RoundRecord) {
-  journal.useStore.setState({ paused: null, ended: [...endedRounds(), round] });
+/** Persists `round`. It is counted by `commitJournal`, or else at the next launch. */
+export const appendToJournal = (round: RoundRecord) =>
+  journal.update({ paused: null, ended: [...endedRounds(), round] });
+
+/** Updates the totals in memory synchronously, and resolves when they have been written. */
+export function commitJournal() {
   applyJournal();
   return saveProgress();
 }
@@ -80,6 +85,5 @@ export async function loadProgress() {
     loadDictionary(),
   ]);
   await disk.sweep();
-  applyJournal();
-  await saveProgress();
+  await commitJournal();
 }

@@ -14,10 +14,11 @@ import { beginRound, pauseRound, reduceRound, type RoundEvent } from '@/engine/r
 import { bank } from '@/lib/bank';
 import { now } from '@/lib/clock';
 import { randomId } from '@/lib/entropy';
+import { waitForNextFrame } from '@/lib/scheduling';
 import { challenges, useChallenges } from './challenges';
 import { sendOutbox } from './gameNetwork';
 import { currentStats, journal } from './profile';
-import { recordRound } from './progress';
+import { appendToJournal, commitJournal } from './progress';
 
 export interface Result {
   round: RoundRecord;
@@ -30,14 +31,20 @@ export const usePlay = create<{ round: Round | null; result: Result | null }>(()
   result: null,
 }));
 
-function conclude(round: RoundRecord) {
-  const before = currentStats();
-  void recordRound(round).then(sendOutbox);
+async function finalizeRound(endedRound: Round) {
+  const round = recordOf(endedRound);
+  const previousStats = currentStats();
+  usePlay.setState({ result: null });
+  void appendToJournal(round);
+  // Counting copies the whole word memory, which would delay the feedback on the last answer.
+  if (endedRound.showingFeedback) await waitForNextFrame();
+  void commitJournal().then(sendOutbox);
   if (round.state !== 'finished') return;
+
   const board = boardOf(round);
-  const isNewBest = board !== null && round.score > (before.bestScores[board] ?? 0);
+  const isNewBest = board !== null && round.score > (previousStats.bestScores[board] ?? 0);
   const newBadges = BADGES.filter(
-    ({ id }) => id in currentStats().badges && !(id in before.badges),
+    ({ id }) => id in currentStats().badges && !(id in previousStats.badges),
   );
   usePlay.setState({ result: { round, newBadges, isNewBest } });
 }
@@ -67,7 +74,7 @@ export function sendToRound(event: RoundEvent) {
   const round = reduceRound(before, event, now(), bank);
   setAlarm(round);
   if (round === before) return;
-  if (isOver(round) && !isOver(before)) conclude(recordOf(round));
+  if (isOver(round) && !isOver(before)) void finalizeRound(round);
   show(round);
 }
 

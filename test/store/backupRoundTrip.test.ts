@@ -23,7 +23,8 @@ test('export then import restores the same state for any history', async () => {
     fc.asyncProperty(historyArbitrary, noteArbitrary, async (rounds, note) => {
       const app = await launchApp();
       for (const round of rounds) {
-        await app.recordRound(round);
+        await app.appendToJournal(round);
+        await app.commitJournal();
         await app.saveWord(round.answers[0].wordId);
         await app.saveNote(round.answers[0].wordId, note);
       }

@@ -32,6 +32,7 @@ export async function launchApp(storage = new FakeStorage(), services = {}) {
   jest.doMock('@react-native-async-storage/async-storage', () => storage);
   jest.doMock('expo-crypto', () => ({ getRandomValues: () => [random(2 ** 31)] }));
   jest.doMock('@/lib/connection', () => ({ isOffline }));
+  jest.doMock('@/lib/scheduling', () => ({ waitForNextFrame: async () => {} }));
   for (const { name, exports } of SHARED_MODULES) jest.doMock(name, () => exports);
 
   const app = { storage, isOffline };
