@@ -1,3 +1,5 @@
+// First, so that fonts and stored records load while the other modules are evaluated.
+import '@/app/launch';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import type { Services } from '@/api/services';

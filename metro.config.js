@@ -6,4 +6,9 @@ config.resolver.assetExts.push('wasm');
 // Exports inline this setting, and Metro's cache would go on serving the previous value.
 config.cacheVersion = `promo:${process.env.EXPO_PUBLIC_PROMO_URL}`;
 
+// Inline requires evaluate a module on first use instead of at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -5,7 +5,7 @@ import type { Services } from '@/api/services';
 import { AppearanceProvider, themedStyles } from '@/components/core/appearance';
 import { provideServices } from '@/store/services';
 import { COLUMN_WIDTH } from '@/theme';
-import { launch, useLaunch } from './launch';
+import { useLaunch } from './launch';
 import { Navigation } from './Navigation';
 
 function Column() {
@@ -24,7 +24,6 @@ function Column() {
 export function App({ services }: { services: Services }) {
   const isHomeReady = useLaunch((state) => state.isHomeReady);
   useEffect(() => provideServices(services), [services]);
-  useEffect(() => void launch(), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {isHomeReady && (

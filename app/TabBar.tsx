@@ -7,6 +7,7 @@ import { Tappable } from '@/components/core/Tappable';
 import { Text } from '@/components/core/Text';
 import type { TabRoutes } from '@/lib/navigation';
 import { space, type IconName } from '@/theme';
+import { useTabPreloading } from './useTabPreloading';
 
 const ICONS: Record<keyof TabRoutes, [active: IconName, idle: IconName]> = {
   Home: ['home', 'home-outline'],
@@ -19,6 +20,7 @@ const ICONS: Record<keyof TabRoutes, [active: IconName, idle: IconName]> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useT();
   const styles = useStyles();
+  useTabPreloading(navigation);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

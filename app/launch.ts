@@ -3,6 +3,7 @@ import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { create } from 'zustand';
 import { iconFontFiles } from '@/components/core/Icon';
+import { waitForNextFrame } from '@/lib/scheduling';
 import { loadProfile } from '@/store/profile';
 import { fontFiles } from '@/theme';
 
@@ -14,12 +15,13 @@ export const useLaunch = create<{ isHomeReady: boolean; rest?: Rest; restFailed?
 
 void preventAutoHideAsync();
 
-export async function launch() {
-  if (useLaunch.getState().isHomeReady) return;
+async function loadHomeResources() {
   // If a font fails, the system's stands in.
   await Promise.all([loadProfile(), loadAsync({ ...fontFiles, ...iconFontFiles }).catch(() => {})]);
   useLaunch.setState({ isHomeReady: true });
 }
+
+void loadHomeResources();
 
 export async function loadRest() {
   if (useLaunch.getState().rest) return;
@@ -35,5 +37,5 @@ export async function loadRest() {
 
 export function onFirstScreen() {
   hide();
-  requestAnimationFrame(() => setTimeout(loadRest));
+  void waitForNextFrame().then(loadRest);
 }

@@ -33,6 +33,7 @@ export { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { StatsScreen } from '@/screens/stats/StatsScreen';
 export { leaveRound } from '@/store/round';
+export { prefetchSavedIndex } from '@/store/shelves';
 
 export function Overlays() {
   return (

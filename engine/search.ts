@@ -10,7 +10,7 @@ export type Entry =
 export interface IndexRow {
   entry: Entry;
   key: string;
-  /** Filled by the first search, so that opening the list does not wait for it. */
+  /** Set by `prepareIndexRow`, so that opening the list does not wait for it. */
   meanings?: string;
 }
 
@@ -31,6 +31,9 @@ function meaningsOf(entry: Entry) {
   return withoutAccents(` ${synonyms.join(', ')}, ${gloss.toLowerCase().replace(/[;(]/g, ', ')},`);
 }
 
+/** Returns the searchable synonyms and gloss of `row`, computing them on the first call. */
+export const prepareIndexRow = (row: IndexRow) => (row.meanings ??= meaningsOf(row.entry));
+
 /** Lemmas that start with the query come first, then whole synonyms or glosses, then parts of each. */
 export function searchIndex(index: readonly IndexRow[], query: string): Entry[] {
   const needle = withoutAccents(tidyTyping(query));
@@ -38,11 +41,11 @@ export function searchIndex(index: readonly IndexRow[], query: string): Entry[] 
   const [wordStart, wholeWord] = [` ${needle}`, ` ${needle},`];
   const ranks: [Entry[], Entry[], Entry[], Entry[]] = [[], [], [], []];
   for (const row of index) {
-    row.meanings ??= meaningsOf(row.entry);
+    const meanings = prepareIndexRow(row);
     if (row.key.startsWith(needle)) ranks[0].push(row.entry);
-    else if (row.meanings.includes(wholeWord)) ranks[1].push(row.entry);
+    else if (meanings.includes(wholeWord)) ranks[1].push(row.entry);
     else if (row.key.includes(needle)) ranks[2].push(row.entry);
-    else if (row.meanings.includes(wordStart)) ranks[3].push(row.entry);
+    else if (meanings.includes(wordStart)) ranks[3].push(row.entry);
   }
   return ranks.flat();
 }

@@ -1,5 +1,5 @@
 import './pluralRules';
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys } from 'i18next';
 import type laterTexts from '@/assets/texts/en.json';
 import en from '@/assets/texts/home.en.json';
 import it from '@/assets/texts/home.it.json';
@@ -18,7 +18,19 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const TRANSLATORS = { en: i18n.getFixedT('en'), it: i18n.getFixedT('it') };
+/** Caches messages that take no options, because an i18next lookup is slow enough to delay a tap. */
+function createTranslator(language: string) {
+  const translate = i18n.getFixedT(language);
+  const cache = new Map<ParseKeys, string>();
+  function translateWithCache(key: ParseKeys, options?: Record<string, unknown>) {
+    if (options) return translate(key, options);
+    if (!cache.has(key)) cache.set(key, translate(key));
+    return cache.get(key);
+  }
+  return translateWithCache as typeof translate;
+}
+
+export const TRANSLATORS = { en: createTranslator('en'), it: createTranslator('it') };
 
 export type Language = keyof typeof TRANSLATORS;
 export type Translate = (typeof TRANSLATORS)[Language];

@@ -4,38 +4,47 @@ import { shardOf, shardRecords, wordsIn, type SavedWord } from '@/storage/dictio
 import type { StoredRecord } from '@/storage/record';
 import { disk, saveOrTell } from './disk';
 
-export const useDictionary = create<{ saved: ReadonlyMap<string, SavedWord> }>(() => ({
-  saved: new Map(),
-}));
+interface DictionaryState {
+  saved: ReadonlyMap<string, SavedWord>;
+  /** The keys of `saved`. Replaced only when a word is added or removed, not when one is edited. */
+  savedIds: readonly string[];
+}
+
+export const useDictionary = create<DictionaryState>(() => ({ saved: new Map(), savedIds: [] }));
 
 export const savedWords = () => useDictionary.getState().saved;
 
 export const useSavedWord = (wordId: string) => useDictionary(({ saved }) => saved.get(wordId));
 
-export const showWords = (words: SavedWord[]) =>
-  useDictionary.setState({ saved: new Map(words.map((word) => [word.wordId, word])) });
+export function setSavedWords(words: SavedWord[]) {
+  const saved = new Map(words.map((word) => [word.wordId, word]));
+  useDictionary.setState({ saved, savedIds: [...saved.keys()] });
+}
 
 export const loadDictionary = async () =>
-  showWords((await Promise.all(shardRecords.map(disk.read))).flat());
+  setSavedWords((await Promise.all(shardRecords.map(disk.read))).flat());
 
 const writeShard = (shard: StoredRecord<SavedWord[]>) =>
   disk.write(shard, wordsIn(shard, savedWords().values()));
 
-function change(wordId: string, word: SavedWord | null) {
-  const saved = new Map(savedWords());
+/** Removes the word when `word` is null. */
+function updateWord(wordId: string, word: SavedWord | null) {
+  const previous = useDictionary.getState();
+  const saved = new Map(previous.saved);
   if (word) saved.set(wordId, word);
   else saved.delete(wordId);
-  useDictionary.setState({ saved });
+  const savedIds = saved.size === previous.saved.size ? previous.savedIds : [...saved.keys()];
+  useDictionary.setState({ saved, savedIds });
   const shard = shardOf(wordId);
   return saveOrTell(shard.name, () => writeShard(shard));
 }
 
-export const restoreWord = (word: SavedWord) => change(word.wordId, word);
+export const restoreWord = (word: SavedWord) => updateWord(word.wordId, word);
 
-export const removeWord = (wordId: string) => change(wordId, null);
+export const removeWord = (wordId: string) => updateWord(wordId, null);
 
 export const saveWord = (wordId: string) =>
-  change(
+  updateWord(
     wordId,
     savedWords().get(wordId) ?? {
       wordId,
@@ -48,7 +57,7 @@ export const saveWord = (wordId: string) =>
 
 export async function saveNote(wordId: string, note: string) {
   const word = savedWords().get(wordId);
-  if (word && word.note !== note) await change(wordId, { ...word, note });
+  if (word && word.note !== note) await updateWord(wordId, { ...word, note });
 }
 
 const reviewsAmong = (rounds: readonly RoundRecord[]) =>

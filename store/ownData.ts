@@ -11,11 +11,11 @@ import { settingsRecord } from '@/storage/settings';
 import { writeWordTable } from '@/storage/wordTable';
 import { currentlyUnlocked } from './access';
 import { useChallenges } from './challenges';
-import { savedWords, showWords } from './dictionary';
+import { savedWords, setSavedWords, useDictionary } from './dictionary';
 import { disk } from './disk';
 import { journal, useSettings } from './profile';
 import { currentProgress, saveProgress, showProgress } from './progress';
-import { indexOf } from './shelves';
+import { getIndex } from './shelves';
 
 async function replaceProgress(progress: Progress, alongWith: Replacement[]) {
   await saveProgress();
@@ -49,7 +49,7 @@ export async function importBackup(backup: Backup) {
   );
   useSettings.setState(backup.settings);
   useChallenges.setState(backup.challenges);
-  showWords(backup.words);
+  setSavedWords(backup.words);
 }
 
 export async function exportBackup() {
@@ -70,7 +70,7 @@ export async function exportBackup() {
 }
 
 export function exportWordTable() {
-  const index = indexOf(savedWords().keys(), currentlyUnlocked());
+  const index = getIndex(useDictionary.getState().savedIds, currentlyUnlocked());
   return writeWordTable(
     index.map(({ entry }) => ({ entry, note: savedWords().get(entry.id)?.note ?? '' })),
   );

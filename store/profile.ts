@@ -1,4 +1,5 @@
 // The few small records that Home needs. All others load after it has painted.
+import { useDeferredValue } from 'react';
 import { entitlementRecord } from '@/storage/entitlement';
 import { statsRecord } from '@/storage/progress';
 import { journalRecord } from '@/storage/rounds';
@@ -18,6 +19,8 @@ export const usePremium = () => useEntitlement((state) => state.premium);
 
 const useStatsTally = stats.useStore;
 export const useStats = () => useStatsTally((tally) => tally.total);
+/** For tabs that stay mounted below a round, so that they do not delay its Results. */
+export const useDeferredStats = () => useDeferredValue(useStats());
 export const currentStats = () => useStatsTally.getState().total;
 
 export const loadProfile = () =>

@@ -1,32 +1,56 @@
-import { useShallow } from 'zustand/react/shallow';
-import { buildIndex, type IndexRow } from '@/engine/search';
+import { useDeferredValue } from 'react';
+import { buildIndex, prepareIndexRow, type IndexRow } from '@/engine/search';
 import { CATEGORY_IDS } from '@/engine/word';
 import { bank } from '@/lib/bank';
-import { lookUp, useUnlocked, type Unlocked } from './access';
+import { waitForNextFrame } from '@/lib/scheduling';
+import { currentlyUnlocked, lookUp, useUnlocked, type Unlocked } from './access';
 import { useDictionary } from './dictionary';
 
 export const SHELVES = ['saved', 'all'] as const;
 export type Shelf = (typeof SHELVES)[number];
 
-export const indexOf = (wordIds: Iterable<string>, unlocked: Unlocked) =>
-  buildIndex(Array.from(wordIds, (wordId) => lookUp(wordId, unlocked)));
+const PREFETCH_BUDGET_MS = 8;
 
-const bankIndexes = new WeakMap<Unlocked, IndexRow[]>();
+const indexCache = new WeakMap<readonly string[], { unlocked: Unlocked; index: IndexRow[] }>();
 
-function bankIndex(unlocked: Unlocked) {
-  const index =
-    bankIndexes.get(unlocked) ??
-    indexOf(
-      CATEGORY_IDS.flatMap((id) => bank.words(id).map((word) => word.id)),
-      unlocked,
-    );
-  bankIndexes.set(unlocked, index);
+/** Returns the sorted search index of `wordIds`, cached for that array instance. */
+export function getIndex(wordIds: readonly string[], unlocked: Unlocked) {
+  const cached = indexCache.get(wordIds);
+  if (cached?.unlocked === unlocked) return cached.index;
+  const index = buildIndex(wordIds.map((wordId) => lookUp(wordId, unlocked)));
+  indexCache.set(wordIds, { unlocked, index });
   return index;
+}
+
+let bankWordIds: string[] | undefined;
+
+function getBankWordIds() {
+  bankWordIds ??= CATEGORY_IDS.flatMap((categoryId) => bank.words(categoryId).map(({ id }) => id));
+  return bankWordIds;
 }
 
 /** The words of one shelf of the dictionary, from A to Z. */
 export function useShelf(shelf: Shelf) {
   const unlocked = useUnlocked();
-  const savedIds = useDictionary(useShallow(({ saved }) => [...saved.keys()]));
-  return shelf === 'all' ? bankIndex(unlocked) : indexOf(savedIds, unlocked);
+  // Deferred, so that a tap on a star does not wait for the index to be rebuilt.
+  const savedIds = useDeferredValue(useDictionary((dictionary) => dictionary.savedIds));
+  return getIndex(shelf === 'all' ? getBankWordIds() : savedIds, unlocked);
+}
+
+async function processAcrossFrames<T>(items: readonly T[], processItem: (item: T) => void) {
+  let deadline = 0;
+  for (const item of items) {
+    if (performance.now() > deadline) {
+      await waitForNextFrame();
+      deadline = performance.now() + PREFETCH_BUDGET_MS;
+    }
+    processItem(item);
+  }
+}
+
+/** Indexes the saved words in the background, so that the dictionary does not parse on opening. */
+export async function prefetchSavedIndex() {
+  const { savedIds } = useDictionary.getState();
+  await processAcrossFrames(savedIds, bank.find);
+  await processAcrossFrames(getIndex(savedIds, currentlyUnlocked()), prepareIndexRow);
 }

@@ -2,12 +2,12 @@ import { useAppearance, useT } from '@/components/core/appearance';
 import { badgeProgress, BADGES } from '@/engine/badges';
 import { formatDate } from '@/lib/dates';
 import { useDictionary } from '@/store/dictionary';
-import { useStats } from '@/store/profile';
+import { useDeferredStats } from '@/store/profile';
 
 export function useBadgeStandings() {
   const t = useT();
   const { language } = useAppearance();
-  const stats = useStats();
+  const stats = useDeferredStats();
   const savedWords = useDictionary(({ saved }) => saved.size);
   return BADGES.map((badge) => {
     const unlockedAt = stats.badges[badge.id];

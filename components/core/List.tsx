@@ -3,17 +3,23 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { Activity } from 'react';
 import { Platform } from 'react-native';
 
-// Left on, FlashList shifts the rows whenever a search reorders them.
-const NO_POSITION_KEEPING = { disabled: true };
+// When enabled, FlashList shifts the scroll offset whenever a search reorders the rows.
+const DISABLED_POSITION_TRACKING = { disabled: true };
+const MAX_HIDDEN_ROW_COUNT = 50;
 
-export function List<T>(props: FlashListProps<T>) {
-  // A browser measures the rows of a covered screen as 0 high, so FlashList would draw all of them.
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
+export function List<T>({ onEndReached, ...props }: FlashListProps<T>) {
+  const isFocused = useIsFocused();
+  // A browser measures the rows of an inactive screen as 0 high, so FlashList would render them all.
+  const isSuspended =
+    Platform.OS === 'web' && !isFocused && (props.data?.length ?? 0) > MAX_HIDDEN_ROW_COUNT;
   return (
-    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+    <Activity mode={isSuspended ? 'hidden' : 'visible'}>
       <FlashList
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+        maintainVisibleContentPosition={DISABLED_POSITION_TRACKING}
         keyboardShouldPersistTaps="handled"
+        onEndReached={isFocused ? onEndReached : undefined}
+        // Measures the rows again when the screen gains focus.
+        extraData={isFocused}
         {...props}
       />
     </Activity>

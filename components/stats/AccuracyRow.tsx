@@ -7,12 +7,12 @@ import { Meter } from '@/components/core/Meter';
 import { Text } from '@/components/core/Text';
 import { accuracy, accuracyPercent } from '@/engine/stats';
 import type { CategoryId } from '@/engine/word';
-import { useStats } from '@/store/profile';
+import { useDeferredStats } from '@/store/profile';
 
 export function AccuracyRow({ categoryId }: { categoryId: CategoryId }) {
   const t = useT();
   const cramped = useCramped();
-  const { attempts = 0, correct = 0 } = useStats().categories[categoryId] ?? {};
+  const { attempts = 0, correct = 0 } = useDeferredStats().categories[categoryId] ?? {};
   const share = accuracy(correct, attempts);
   const name = t(`category.${categoryId}`);
   const record =

@@ -3,11 +3,11 @@ import { useT } from '@/components/core/appearance';
 import { layout } from '@/components/core/layout';
 import { Text } from '@/components/core/Text';
 import { MODES, type Mode } from '@/engine/modes';
-import { useStats } from '@/store/profile';
+import { useDeferredStats } from '@/store/profile';
 
 export function ModeRow({ mode }: { mode: Mode }) {
   const t = useT();
-  const { rounds, bestScores } = useStats();
+  const { rounds, bestScores } = useDeferredStats();
   const { board } = MODES[mode];
   const best = board === mode ? bestScores[board] : undefined;
   const facts = [t('stats.rounds', { count: rounds[mode] ?? 0 })];

@@ -12,6 +12,8 @@ import { Meter } from '@/components/core/Meter';
 import { Text } from '@/components/core/Text';
 import { space } from '@/theme';
 
+const COLUMN_COUNT = 5;
+
 export function BadgesScreen() {
   const t = useT();
   const standings = useBadgeStandings();
@@ -40,7 +42,9 @@ export function BadgesScreen() {
     >
       <List
         data={standings}
-        numColumns={5}
+        numColumns={COLUMN_COUNT}
+        // Renders all rows in one layout pass instead of two rows a pass.
+        overrideProps={{ initialDrawBatchSize: Math.ceil(standings.length / COLUMN_COUNT) }}
         contentContainerStyle={styles.grid}
         renderItem={({ item }) => (
           <BadgeSlot standing={item} chosen={item === chosen} onChoose={setChosenId} />

@@ -5,12 +5,13 @@ import { Button } from '@/components/core/Button';
 import { EmptyState } from '@/components/core/EmptyState';
 import { Field, VERBATIM } from '@/components/core/Field';
 import { Frame } from '@/components/core/Frame';
-import { List } from '@/components/core/List';
 import { GradientHeader } from '@/components/core/GradientHeader';
 import { IconButton } from '@/components/core/IconButton';
+import { List } from '@/components/core/List';
 import { Segments } from '@/components/core/Segments';
 import { CategoryFilter, type CategoryScope } from '@/components/dictionary/CategoryFilter';
 import { EntryCard } from '@/components/dictionary/EntryCard';
+import { usePagination } from '@/components/dictionary/usePagination';
 import { useStart } from '@/components/play/useStart';
 import { searchIndex, type Entry, type IndexRow } from '@/engine/search';
 import { WORDS_TO_REVIEW } from '@/engine/training';
@@ -43,6 +44,8 @@ export function DictionaryScreen() {
   const entries = searchIndex(index, query).filter(
     ({ categoryId }) => scope === 'all' || categoryId === scope,
   );
+
+  const { loadedItems, loadMore } = usePagination(entries, `${shelf}/${scope}/${query}`);
 
   const header = (
     <>
@@ -103,7 +106,9 @@ export function DictionaryScreen() {
   return (
     <Frame cap="deep" holdsList>
       <List
-        data={entries}
+        data={loadedItems}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
         renderItem={renderEntry}
         ListHeaderComponent={header}
         ListEmptyComponent={nothing}

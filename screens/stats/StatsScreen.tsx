@@ -1,6 +1,7 @@
 import { useT } from '@/components/core/appearance';
 import { Button } from '@/components/core/Button';
 import { Card } from '@/components/core/Card';
+import { Deferred } from '@/components/core/Deferred';
 import { EmptyState } from '@/components/core/EmptyState';
 import { FigureCard } from '@/components/core/FigureCard';
 import { Frame } from '@/components/core/Frame';
@@ -23,7 +24,7 @@ import { CATEGORY_IDS } from '@/engine/word';
 import { useToday } from '@/lib/appState';
 import { useGo } from '@/lib/navigation';
 import { useUnlocked } from '@/store/access';
-import { useStats } from '@/store/profile';
+import { useDeferredStats } from '@/store/profile';
 
 function Figures({ stats }: { stats: Stats }) {
   const t = useT();
@@ -62,22 +63,24 @@ function Figures({ stats }: { stats: Stats }) {
           <FigureCard icon="ribbon" tone="amber" figure={mastered} caption={t('stats.mastered')} />
         </Grid>
       </Section>
-      <Section title={t('stats.byCategory')}>
-        <Card>
-          {CATEGORY_IDS.filter((id) => unlocked.includes(id) || id in stats.categories).map(
-            (id) => (
-              <AccuracyRow key={id} categoryId={id} />
-            ),
-          )}
-        </Card>
-      </Section>
-      <Section title={t('stats.byMode')}>
-        <Card>
-          {MODE_IDS.map((mode) => (
-            <ModeRow key={mode} mode={mode} />
-          ))}
-        </Card>
-      </Section>
+      <Deferred>
+        <Section title={t('stats.byCategory')}>
+          <Card>
+            {CATEGORY_IDS.filter((id) => unlocked.includes(id) || id in stats.categories).map(
+              (id) => (
+                <AccuracyRow key={id} categoryId={id} />
+              ),
+            )}
+          </Card>
+        </Section>
+        <Section title={t('stats.byMode')}>
+          <Card>
+            {MODE_IDS.map((mode) => (
+              <ModeRow key={mode} mode={mode} />
+            ))}
+          </Card>
+        </Section>
+      </Deferred>
     </>
   );
 }
@@ -85,7 +88,7 @@ function Figures({ stats }: { stats: Stats }) {
 export function StatsScreen() {
   const t = useT();
   const go = useGo();
-  const stats = useStats();
+  const stats = useDeferredStats();
   const count = totalRounds(stats);
   return (
     <Frame

@@ -90,3 +90,40 @@ test('a question report holds its words and the bank version', async ({ player }
     expect.stringMatching(/^Word bank version \d+$/),
   ]);
 });
+
+test.describe('a list of 100 saved words', () => {
+  const savedVerbs = bank.words('verbs').slice(0, 100);
+  const lastLemma = savedVerbs.at(-1).lemma;
+
+  test.beforeEach(async ({ player, page }) => {
+    await openDictionary(
+      player,
+      savedVerbs.map(({ id }) => id),
+    );
+    await page.mouse.move(200, 500);
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await expect(player.button(lastLemma)).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+  });
+
+  test('keeps its scroll position after a word page', async ({ player }) => {
+    await player.tap(lastLemma, 'Back');
+    await expect(player.button(lastLemma)).toBeInViewport();
+  });
+
+  test('drops a word that was removed on its page', async ({ player }) => {
+    await player.tap(lastLemma, 'Remove from dictionary', 'Back');
+    await expect(player.button(savedVerbs.at(-2).lemma)).toBeVisible();
+    await expect(player.button(lastLemma)).toBeHidden();
+  });
+});
+
+test('All words shows the star of a word that was saved on its page', async ({ player, page }) => {
+  await player.open();
+  await player.tab('Dictionary');
+  await player.tap('Browse all words');
+  await page.getByRole('textbox').fill('veloce');
+  await player.tap('veloce', 'Save and add a note', 'Back');
+  await expect(player.button('veloce is saved')).toBeVisible();
+});

@@ -1,8 +1,9 @@
 import { configure } from '@react-native-community/netinfo';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import { bank } from '@/lib/bank';
+import { saveWord } from '@/store/dictionary';
 import { pressControl, renderApp } from './support/renderApp';
 import { emitAppStateEvent } from './support/systemEvents';
 
@@ -57,4 +58,11 @@ test('a screen that throws offers a way back to Home', async () => {
 
   await pressControl('Back to Home');
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('the dictionary loads rows beyond its first page', async () => {
+  const verbs = bank.words('verbs').slice(0, 6);
+  for (const { id } of verbs) await act(() => saveWord(id));
+  await pressControl('Dictionary', 'tab');
+  expect(screen.getByText(verbs[5].lemma)).toBeOnTheScreen();
 });

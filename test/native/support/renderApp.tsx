@@ -2,9 +2,12 @@ import './systemEvents';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { settingsRecord } from '@/storage/settings';
+import { setSavedWords } from '@/store/dictionary';
 import { changeSettings } from '@/store/profile';
 import { leaveRound, usePlay } from '@/store/round';
 import { chooseAnswer } from '../../support/roundDriver';
+
+const FRAME_DURATION_MS = 20;
 
 export const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -12,6 +15,7 @@ export const advanceTime = (durationMs: number) =>
 /** Renders the app on Home and waits until the other screens have loaded. */
 export async function renderApp(settings = {}) {
   leaveRound();
+  setSavedWords([]);
   await changeSettings({ ...settingsRecord.empty, welcomed: true, ...settings });
   render(<App services={{}} />);
   await advanceTime(100);
@@ -20,7 +24,7 @@ export async function renderApp(settings = {}) {
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
+  await advanceTime(FRAME_DURATION_MS);
 }
 
 export async function startRound(modeName: string) {
@@ -33,5 +37,5 @@ export async function startRound(modeName: string) {
 export async function answerQuestion(isCorrect: boolean) {
   const name = chooseAnswer(usePlay.getState().round.question, isCorrect);
   fireEvent.press(within(screen.getByLabelText('Options')).getByRole('button', { name }));
-  await advanceTime(0);
+  await advanceTime(FRAME_DURATION_MS);
 }

@@ -1,0 +1,7 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+/** Mounts `children` in a later, interruptible render. For content that starts below the viewport. */
+export function Deferred({ children }: { children: ReactNode }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
