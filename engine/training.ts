@@ -6,9 +6,9 @@ import { accuracy, startingLevel, type Stats } from './stats';
 import type { CategoryId, Word } from './word';
 
 export const TRAINING_LENGTH = 15;
-export const REVIEW_LENGTH = 10;
+const REVIEW_LENGTH = 10;
 export const WORDS_TO_REVIEW = 4;
-export const ATTEMPTS_TO_RANK = 10;
+const ATTEMPTS_TO_RANK = 10;
 const WEAK_CATEGORIES = 3;
 const FROM_WEAK = 11;
 const NEW_WORD_SHARE = 0.2;
