@@ -39,20 +39,26 @@ function updateWord(wordId: string, word: SavedWord | null) {
   return saveOrTell(shard.name, () => writeShard(shard));
 }
 
-export const restoreWord = (word: SavedWord) => updateWord(word.wordId, word);
+/** Kept until the app closes, so that saving a word again restores its note, date and counts. */
+const removedWords = new Map<string, SavedWord>();
 
-export const removeWord = (wordId: string) => updateWord(wordId, null);
+export function removeWord(wordId: string) {
+  const word = savedWords().get(wordId);
+  if (word) removedWords.set(wordId, word);
+  return updateWord(wordId, null);
+}
 
 export const saveWord = (wordId: string) =>
   updateWord(
     wordId,
-    savedWords().get(wordId) ?? {
-      wordId,
-      savedAt: Date.now(),
-      note: '',
-      reviewCorrect: 0,
-      reviewWrong: 0,
-    },
+    savedWords().get(wordId) ??
+      removedWords.get(wordId) ?? {
+        wordId,
+        savedAt: Date.now(),
+        note: '',
+        reviewCorrect: 0,
+        reviewWrong: 0,
+      },
   );
 
 export async function saveNote(wordId: string, note: string) {
