@@ -1,4 +1,5 @@
 import { CROCKFORD_ALPHABET, tidyCode } from './crockford';
+import { trimPunctuation } from './text';
 
 export interface ChallengeFields {
   seed: number;
@@ -56,8 +57,7 @@ export function codeIn(text: string) {
   const linked = /challenge\/([0-9a-z-]+)/i.exec(text)?.[1];
   // Inside a sentence only a lone word in capitals counts: one plain word in 32 passes the check.
   const [inCapitals, another] = new Set(text.match(/\b[0-9A-Z]{6}\b/g));
-  const isSentence = /[a-z]{2}/.test(text);
-  return linked ?? (isSentence && inCapitals && !another ? inCapitals : text);
+  return linked ?? (inCapitals && !another ? inCapitals : trimPunctuation(text));
 }
 
 export const decodeChallenge = (text: string) => readCode(codeIn(text));

@@ -23,8 +23,8 @@ function isOneLetterOff(a: string, b: string) {
 }
 
 export function matchAnswer(typed: string, expected: readonly string[]): Match {
-  // Phone keyboards turn a double space into a full stop and a space.
-  const text = tidyTyping(typed.replace(/\.\s+$/, ''));
+  // A trailing full stop is ignored: phone keyboards insert one for a double space.
+  const text = tidyTyping(typed.replace(/\.\s*$/, ''));
   if (text === '') return { verdict: 'empty' };
 
   const matched = expected.find((answer) => spells(text, tidyTyping(answer)));

@@ -1,10 +1,12 @@
-import { tidyTyping, withoutAccents } from './text';
+import { tidyTyping, trimPunctuation, withoutAccents } from './text';
 import { lemmaOf, type CategoryId, type Word } from './word';
+
+type SearchableFields = Pick<Word, 'synonyms' | 'gloss'>;
 
 /** A word as this player may see it. */
 export type Entry =
   | { status: 'open'; id: string; categoryId: CategoryId; word: Word }
-  | { status: 'locked'; id: string; categoryId: CategoryId }
+  | { status: 'locked'; id: string; categoryId: CategoryId; word: SearchableFields }
   | { status: 'removed'; id: string; categoryId?: undefined };
 
 export interface IndexRow {
@@ -26,7 +28,7 @@ export const buildIndex = (entries: readonly Entry[]): IndexRow[] =>
     .sort((a, b) => compare(a.key, b.key) || compare(a.entry.id, b.entry.id));
 
 function meaningsOf(entry: Entry) {
-  if (entry.status !== 'open') return '';
+  if (entry.status === 'removed') return '';
   const { synonyms, gloss } = entry.word;
   return withoutAccents(` ${synonyms.join(', ')}, ${gloss.toLowerCase().replace(/[;(]/g, ', ')},`);
 }
@@ -36,7 +38,7 @@ export const prepareIndexRow = (row: IndexRow) => (row.meanings ??= meaningsOf(r
 
 /** Lemmas that start with the query come first, then whole synonyms or glosses, then parts of each. */
 export function searchIndex(index: readonly IndexRow[], query: string): Entry[] {
-  const needle = withoutAccents(tidyTyping(query));
+  const needle = withoutAccents(tidyTyping(trimPunctuation(query)));
   if (needle === '') return index.map(({ entry }) => entry);
   const [wordStart, wholeWord] = [` ${needle}`, ` ${needle},`];
   const ranks: [Entry[], Entry[], Entry[], Entry[]] = [[], [], [], []];

@@ -9,6 +9,9 @@ const PLAIN_VOWELS: [RegExp, string][] = [
 export const withoutInvisibles = (text: string) =>
   text.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
 
+export const trimPunctuation = (text: string) =>
+  text.trim().replace(/^["«“(*]{1,3}|["»”)*.,;:!?]{1,3}$/g, '');
+
 /** Typed text in the bank's own form: composed, lower case, single spaces, straight apostrophes. */
 export const tidyTyping = (text: string) =>
   withoutInvisibles(text)

@@ -16,7 +16,7 @@ export function lookUp(id: string, unlocked: Unlocked): Entry {
   const { categoryId } = word;
   return unlocked.includes(categoryId)
     ? { status: 'open', id, categoryId, word }
-    : { status: 'locked', id, categoryId };
+    : { status: 'locked', id, categoryId, word };
 }
 
 export const useEntry = (wordId: string) => lookUp(wordId, useUnlocked());

@@ -73,6 +73,8 @@ describe('the code 1184CQ', () => {
     ['in lower case', '1184cq'],
     ['with spaces and hyphens', ' 118 - 4CQ\n'],
     ['with I and l for 1', 'Il84CQ'],
+    ['in quotation marks', '"1184cq".'],
+    ['after an upper-case label', 'CODE: 1184CQ'],
     ['as a link', 'ossia://challenge/1184CQ'],
     ['inside a sentence', 'Try to beat me! Code: 1184CQ.'],
     ['inside the share message', 'I scored 12. Code: 1184CQ\nossia://challenge/1184CQ'],

@@ -14,6 +14,7 @@ test.each([
   ['a no-break space between words', ' Di\u00a0 rado ', 'di rado'],
   ['a zero-width space', 'fe\u200blice', 'felice'],
   ['the full stop that a double space inserts', 'felice. ', 'felice'],
+  ['a trailing full stop', 'felice.', 'felice'],
 ])('accepts %s', (_description, typed, expected) => {
   expect(matchAnswer(typed, ['altro', expected])).toEqual({
     verdict: 'correct',
