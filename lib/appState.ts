@@ -4,9 +4,7 @@ import { today } from './clock';
 
 /** Tells when the player looks away or comes back, and returns a way to stop listening. */
 export function watchPresence(onChange: (present: boolean) => void) {
-  const subscriptions = [
-    AppState.addEventListener('change', (state) => onChange(state === 'active')),
-  ];
+  const subscriptions = [watchForeground(onChange)];
   if (Platform.OS === 'android') {
     // The notification shade changes no state on Android; it only takes the focus.
     subscriptions.push(
@@ -16,6 +14,10 @@ export function watchPresence(onChange: (present: boolean) => void) {
   }
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
+
+/** Unlike `watchPresence`, ignores a loss of window focus, which every Android dialog causes. */
+export const watchForeground = (onChange: (isForeground: boolean) => void) =>
+  AppState.addEventListener('change', (state) => onChange(state === 'active'));
 
 function watchDate(check: () => void) {
   const timer = setInterval(check, 60_000);

@@ -29,8 +29,12 @@ export async function openAudio() {
   return {
     setMusic(playing: boolean, volume: number) {
       music.volume = volume * MUSIC_LEVEL;
-      if (playing) music.play();
-      else music.pause();
+      try {
+        if (playing) music.play();
+        else music.pause();
+      } catch {
+        // On iOS, play() throws when the audio session cannot be activated, as during a call.
+      }
     },
     async playEffect(name: keyof typeof effects, volume: number) {
       const player = effects[name];

@@ -1,5 +1,5 @@
 import { lastAnswer, type Round } from '@/engine/round';
-import { watchPresence } from '@/lib/appState';
+import { watchForeground } from '@/lib/appState';
 import { openAudio, type Audio, type Effect } from '@/lib/audio';
 import { vibrate, type Haptic } from '@/lib/haptics';
 import { whenSoundIsAllowed } from '@/lib/soundPermission';
@@ -9,10 +9,10 @@ import { usePlay } from './round';
 const STREAK_STEP = 5;
 
 let audio: Audio | undefined;
-let isPresent = true;
+let isAppForeground = true;
 
 export function cue(effect: Effect, haptic?: Haptic) {
-  if (!isPresent) return;
+  if (!isAppForeground) return;
   const { sfxOn, hapticsOn, volume } = useSettings.getState();
   if (sfxOn) audio?.playEffect(effect, volume).catch(() => {});
   if (hapticsOn && haptic) vibrate(haptic);
@@ -25,12 +25,15 @@ function cueAnswer(round: Round) {
 
 function syncMusic() {
   const { musicOn, volume } = useSettings.getState();
-  audio?.setMusic(musicOn && isPresent && usePlay.getState().round?.state !== 'paused', volume);
+  audio?.setMusic(
+    musicOn && isAppForeground && usePlay.getState().round?.state !== 'paused',
+    volume,
+  );
 }
 
 export async function startSound() {
-  watchPresence((present) => {
-    isPresent = present;
+  watchForeground((isForeground) => {
+    isAppForeground = isForeground;
     syncMusic();
   });
   useSettings.subscribe(syncMusic);

@@ -4,8 +4,10 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import { bank } from '@/lib/bank';
 import { saveWord } from '@/store/dictionary';
-import { pressControl, renderApp } from './support/renderApp';
+import { pressControl, renderApp, startRound } from './support/renderApp';
 import { emitAppStateEvent } from './support/systemEvents';
+
+const getMusicPlayer = () => createAudioPlayer.mock.results.find(({ value }) => value.loop).value;
 
 beforeEach(() => renderApp());
 
@@ -38,7 +40,7 @@ test('audio follows the silent switch on iOS only', () => {
 });
 
 test('the music stops in the background and restarts on return', async () => {
-  const musicPlayer = createAudioPlayer.mock.results.find(({ value }) => value.loop).value;
+  const musicPlayer = getMusicPlayer();
   musicPlayer.play.mockClear();
   await emitAppStateEvent('change', 'background');
   expect(musicPlayer.pause).toHaveBeenCalledTimes(1);
@@ -65,4 +67,18 @@ test('the dictionary loads rows beyond its first page', async () => {
   for (const { id } of verbs) await act(() => saveWord(id));
   await pressControl('Dictionary', 'tab');
   expect(screen.getByText(verbs[5].lemma)).toBeOnTheScreen();
+});
+
+test('a round starts when the system refuses the audio session', async () => {
+  getMusicPlayer().play.mockImplementation(() => {
+    throw new Error('Injected audio session failure');
+  });
+  await startRound('Easy');
+  expect(screen.getByText('Question 1')).toBeOnTheScreen();
+});
+
+test('the music continues when a dialog takes the window focus', async () => {
+  getMusicPlayer().pause.mockClear();
+  await emitAppStateEvent('blur');
+  expect(getMusicPlayer().pause).not.toHaveBeenCalled();
 });
