@@ -35,7 +35,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={active}
               label={label}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={[layout.centered, styles.tab, active && styles.active]}
             >
               <Icon name={ICONS[name][active ? 0 : 1]} size={24} color={color} />

@@ -30,11 +30,15 @@ async function replaceProgress(progress: Progress, alongWith: Replacement[]) {
   showProgress(progress);
 }
 
-export const resetStatistics = () =>
-  replaceProgress(
-    { memory: memoryRecord.empty, days: daysRecord.empty, stats: statsRecord.empty },
+export function resetStatistics() {
+  // Kept, because otherwise a replay of today's challenge would replace its first score.
+  const { lastDaily } = currentProgress().stats.total;
+  const stats = { lastRoundId: null, total: { ...statsRecord.empty.total, lastDaily } };
+  return replaceProgress(
+    { memory: memoryRecord.empty, days: daysRecord.empty, stats },
     replacingHistory([]),
   );
+}
 
 export async function importBackup(backup: Backup) {
   const tally = <T>(total: T) => ({ lastRoundId: null, total });

@@ -13,9 +13,10 @@ export function useBadgeStandings() {
     const unlockedAt = stats.badges[badge.id];
     const progress = badgeProgress(badge, stats, savedWords);
     const earned = unlockedAt !== undefined;
+    const lockedKey = progress < badge.threshold ? 'badges.progress' : 'badges.pending';
     const status = earned
       ? t('badges.earnedOn', { date: formatDate(unlockedAt, language) })
-      : t('badges.progress', { progress, threshold: badge.threshold });
+      : t(lockedKey, { progress, threshold: badge.threshold });
     const spoken = `${badge.title[language]}. ${badge.condition[language]} ${status}`;
     return { badge, earned, status, spoken, share: earned ? 1 : progress / badge.threshold };
   });

@@ -20,11 +20,11 @@ export function CodeCard({ code }: { code: string }) {
   const daily = lastDaily?.code === code ? lastDaily : null;
   const score = decodeChallenge(code)?.creatorScore;
   const link = challengeLink(code);
+  const squares = daily?.marks.map((correct) => (correct ? '🟩' : '⬛')).join('');
 
   function message() {
     const invitation = t('challenge.message', { score, code, link });
     if (!daily) return invitation;
-    const squares = daily.marks.map((correct) => (correct ? '🟩' : '⬛')).join('');
     return [
       t('challenge.dailyOf', { date: formatDay(daily.day, language) }),
       squares,
@@ -35,6 +35,11 @@ export function CodeCard({ code }: { code: string }) {
   return (
     <Card>
       <View style={[layout.centered, layout.stack]}>
+        {daily && (
+          <Text aria-hidden centered>
+            {squares}
+          </Text>
+        )}
         <Text variant="small" color="muted" centered>
           {t('challenge.codeHint', { score })}
         </Text>

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { themedStyles, useT } from '@/components/core/appearance';
 import { Icon } from '@/components/core/Icon';
@@ -12,6 +12,7 @@ import { radius, space, TAP_TARGET } from '@/theme';
 
 export type CategoryScope = CategoryId | 'all';
 
+const ROW_HEIGHT = 48;
 const SCOPES: CategoryScope[] = ['all', ...CATEGORY_IDS];
 
 interface Props {
@@ -38,6 +39,8 @@ export function CategoryFilter({ value, onChange }: Props) {
           onChange={({ scope }) => onChange(scope)}
           autoScroll={false}
           inverted={false}
+          // A partly visible row shows that the list scrolls.
+          maxHeight={7.5 * ROW_HEIGHT}
           renderRightIcon={() => null}
           style={styles.filter}
           containerStyle={styles.list}
@@ -79,11 +82,13 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   list: {
+    // The library adds Android's status bar height, which edge-to-edge coordinates already include.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radius.field,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   chosen: { backgroundColor: colors.brandTint },
-  row: { minHeight: 48, paddingHorizontal: space.gutter },
+  row: { minHeight: ROW_HEIGHT, paddingHorizontal: space.gutter },
 }));

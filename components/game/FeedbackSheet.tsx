@@ -33,9 +33,10 @@ interface Props {
   answer: Answer;
   isLast: boolean;
   onContinue: () => void;
+  onLayout?: () => void;
 }
 
-export function FeedbackSheet({ question, answer, isLast, onContinue }: Props) {
+export function FeedbackSheet({ question, answer, isLast, onContinue, onLayout }: Props) {
   const t = useT();
   const { icon, tone } = markLook(answer.correct);
   const backgroundColor = useColors()[`${tone}Fill`];
@@ -44,7 +45,7 @@ export function FeedbackSheet({ question, answer, isLast, onContinue }: Props) {
   useAnnouncement(`${verdict}. ${t('feedback.answer')} ${shown}`);
 
   return (
-    <View style={[styles.sheet, { backgroundColor }]}>
+    <View onLayout={onLayout} style={[styles.sheet, { backgroundColor }]}>
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.lines}>
         <View style={layout.row}>
           <Icon name={icon} size={28} color={tone} />

@@ -4,6 +4,7 @@ import { Frame } from '@/components/core/Frame';
 import { markLook } from '@/components/core/looks';
 import { MODES } from '@/engine/modes';
 import { isOver, lastAnswer, questionNumber, type Round } from '@/engine/round';
+import { useReducedMotion } from '@/lib/accessibility';
 import { useBackButton } from '@/lib/backButton';
 import { useKeys } from '@/lib/keys';
 import { sendToRound } from '@/store/round';
@@ -26,10 +27,13 @@ export function PlayView({ round }: { round: Round }) {
   const judged = inSheet ?? inStrip;
   const answer = (given: string) => sendToRound({ type: 'answer', questionNumber: number, given });
 
+  const isMotionReduced = useReducedMotion();
   const scroll = useRef<ScrollView>(null);
   useEffect(() => {
     if (number > 1) scroll.current?.scrollTo({ y: 0, animated: false });
   }, [number]);
+  // On a small screen, the feedback sheet takes the space of the last options.
+  const scrollToOptions = () => scroll.current?.scrollToEnd({ animated: !isMotionReduced });
   useBackButton(() => sendToRound({ type: isOver(round) ? 'continue' : 'pause' }));
   useKeys((key) => {
     const option = question.options[Number(key) - 1];
@@ -58,6 +62,7 @@ export function PlayView({ round }: { round: Round }) {
               question={question}
               answer={inSheet}
               isLast={isOver(round)}
+              onLayout={isTyped ? undefined : scrollToOptions}
               onContinue={proceed}
             />
           )}

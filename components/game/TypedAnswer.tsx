@@ -7,7 +7,7 @@ import { layout } from '@/components/core/layout';
 import { Tappable } from '@/components/core/Tappable';
 import { Text } from '@/components/core/Text';
 import { matchAnswer } from '@/engine/matching';
-import { LONGEST_ANSWER } from '@/engine/roundReducer';
+import { DOUBLE_TAP_MS, LONGEST_ANSWER } from '@/engine/roundReducer';
 import { IN_ITALIAN } from '@/lib/accessibility';
 import { radius, space } from '@/theme';
 
@@ -25,6 +25,7 @@ export function TypedAnswer({ questionNumber, answered, onSubmit, onContinue }: 
   const t = useT();
   const styles = useStyles();
   const input = useRef<TextInput>(null);
+  const submitTimestamp = useRef(0);
   const [draft, setDraft] = useState({ questionNumber, text: '', refused: false });
   const [selection, setSelection] = useState<{ start: number; end: number } | null>(null);
   const { text, refused } =
@@ -41,11 +42,16 @@ export function TypedAnswer({ questionNumber, answered, onSubmit, onContinue }: 
     type(text.slice(0, start) + vowel + text.slice(end));
     input.current?.focus();
   }
-  function submit() {
-    if (answered) onContinue();
-    else if (matchAnswer(text, []).verdict === 'empty')
+  function handleSubmit() {
+    if (answered) {
+      // A repeated Enter must not dismiss the feedback before it can be read.
+      if (performance.now() - submitTimestamp.current >= DOUBLE_TAP_MS) onContinue();
+    } else if (matchAnswer(text, []).verdict === 'empty') {
       setDraft({ questionNumber, text, refused: true });
-    else onSubmit(text);
+    } else {
+      submitTimestamp.current = performance.now();
+      onSubmit(text);
+    }
     input.current?.focus();
   }
 
@@ -69,10 +75,10 @@ export function TypedAnswer({ questionNumber, answered, onSubmit, onContinue }: 
             blurOnSubmit={false}
             onChangeText={type}
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
-            onSubmitEditing={submit}
+            onSubmitEditing={handleSubmit}
           />
         </View>
-        <Button label={t('game.submit')} disabled={answered} onPress={submit} />
+        <Button label={t('game.submit')} disabled={answered} onPress={handleSubmit} />
       </View>
       {!answered && (
         <View style={layout.tightRow}>

@@ -8,7 +8,7 @@ import { submitScore, useOutbox } from '@/store/gameNetwork';
 
 export function SubmitScore({ boardId, score }: { boardId: BoardId; score: number }) {
   const t = useT();
-  const { whenSignedIn } = useSignIn();
+  const { requireSignIn } = useSignIn();
   const [submitted, setSubmitted] = useState(false);
   const isQueued = useOutbox(({ scores }) => boardId in scores);
 
@@ -23,7 +23,7 @@ export function SubmitScore({ boardId, score }: { boardId: BoardId; score: numbe
         look="outline"
         icon="podium-outline"
         label={t('results.submit')}
-        onPress={() => whenSignedIn(submit)}
+        onPress={() => requireSignIn(submit)}
       />
     );
   return isQueued ? (

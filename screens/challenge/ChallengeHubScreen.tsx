@@ -14,7 +14,7 @@ import { useServices } from '@/store/services';
 export function ChallengeHubScreen() {
   const t = useT();
   const go = useGo();
-  const { whenSignedIn } = useSignIn();
+  const { requireSignIn } = useSignIn();
   const network = useServices(({ gameNetwork }) => gameNetwork);
   const played = useChallenges((log) => log.played);
   return (
@@ -39,7 +39,7 @@ export function ChallengeHubScreen() {
           gradient="indigo"
           title={t('hub.match')}
           description={t('hub.matchHint')}
-          onPress={() => whenSignedIn(() => go.to('Matches'))}
+          onPress={() => requireSignIn(() => go.to('Matches'))}
         />
       ) : (
         <Notice icon="game-controller" message={t(network ? 'hub.noMatches' : 'hub.noNetwork')} />

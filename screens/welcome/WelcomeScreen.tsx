@@ -1,12 +1,12 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { themedStyles, useT } from '@/components/core/appearance';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { themedStyles, useAppearance, useT } from '@/components/core/appearance';
 import { Button } from '@/components/core/Button';
 import { Emblem } from '@/components/core/Emblem';
 import { Frame } from '@/components/core/Frame';
 import { layout } from '@/components/core/layout';
 import { Text } from '@/components/core/Text';
-import { useGo } from '@/lib/navigation';
+import { useGo, type ScreenProps } from '@/lib/navigation';
 import { changeSettings } from '@/store/profile';
 import { radius, space } from '@/theme';
 
@@ -16,47 +16,70 @@ const SLIDES = [
   { topic: 'friends', icon: 'people', gradient: 'berry' },
 ] as const;
 
-export function WelcomeScreen() {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const t = useT();
   const go = useGo();
   const styles = useStyles();
   const [index, setIndex] = useState(0);
-  const { topic, ...look } = SLIDES[index] ?? SLIDES[0];
+  const pagerRef = useRef<ScrollView>(null);
+  const pageWidth = useAppearance().columnWidth - 2 * space.gutter;
   const isLast = index === SLIDES.length - 1;
 
-  function finish() {
-    void changeSettings({ welcomed: true });
-    go.home();
+  // Covers every way of leaving, including Android's back button.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void changeSettings({ welcomed: true })),
+    [navigation],
+  );
+
+  function showNextSlide() {
+    setIndex(index + 1);
+    pagerRef.current?.scrollTo({ x: (index + 1) * pageWidth, animated: false });
   }
 
   return (
     <Frame background="surface">
-      <Button look="quiet" label={t('welcome.skip')} onPress={finish} style={styles.skip} />
-      <View aria-live="polite" style={[layout.grow, layout.centered, styles.slide]}>
-        <Emblem {...look} size={140} round />
-        <Text variant="title" heading={1} centered>
-          {t(`welcome.${topic}`)}
-        </Text>
-        <Text color="muted" centered>
-          {t(`welcome.${topic}Text`)}
-        </Text>
-      </View>
+      <Button look="quiet" label={t('welcome.skip')} onPress={go.home} style={styles.skip} />
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        aria-live="polite"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
+        }
+      >
+        {SLIDES.map(({ topic, ...look }, slideIndex) => (
+          <View
+            key={topic}
+            aria-hidden={slideIndex !== index}
+            style={[layout.centered, styles.slide, { width: pageWidth }]}
+          >
+            <Emblem {...look} size={140} round />
+            <Text variant="title" heading={1} centered>
+              {t(`welcome.${topic}`)}
+            </Text>
+            <Text color="muted" centered>
+              {t(`welcome.${topic}Text`)}
+            </Text>
+          </View>
+        ))}
+      </ScrollView>
       <View
         accessible
         role="img"
         aria-label={t('welcome.page', { page: index + 1, total: SLIDES.length })}
         style={[layout.wrap, layout.centered, styles.dots]}
       >
-        {SLIDES.map((slide) => (
-          <View
-            key={slide.topic}
-            style={[styles.dot, slide.topic === topic && styles.currentDot]}
-          />
+        {SLIDES.map((slide, slideIndex) => (
+          <View key={slide.topic} style={[styles.dot, slideIndex === index && styles.currentDot]} />
         ))}
       </View>
       <Button
         label={t(isLast ? 'welcome.start' : 'welcome.next')}
-        onPress={isLast ? finish : () => setIndex(index + 1)}
+        onPress={isLast ? go.home : showNextSlide}
       />
     </Frame>
   );

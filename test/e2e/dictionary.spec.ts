@@ -112,6 +112,11 @@ test.describe('a list of 100 saved words', () => {
     await expect(player.button(lastLemma)).toBeInViewport();
   });
 
+  test('scrolls to the top when its tab is tapped again', async ({ player, page }) => {
+    await player.tab('Dictionary');
+    await expect(page.getByRole('textbox')).toBeInViewport();
+  });
+
   test('drops a word that was removed on its page', async ({ player }) => {
     await player.tap(lastLemma, 'Remove from dictionary', 'Back');
     await expect(player.button(savedVerbs.at(-2).lemma)).toBeVisible();
@@ -126,4 +131,17 @@ test('All words shows the star of a word that was saved on its page', async ({ p
   await page.getByRole('textbox').fill('veloce');
   await player.tap('veloce', 'Save and add a note', 'Back');
   await expect(player.button('veloce is saved')).toBeVisible();
+});
+
+test('one Undo restores two words removed in a row', async ({ player }) => {
+  await openDictionary(player, ['lesto.adj', 'veloce.adj']);
+  await player.tap('lesto is saved', 'veloce is saved', 'Undo');
+  await expect(player.button('lesto')).toBeVisible();
+  await expect(player.button('veloce')).toBeVisible();
+});
+
+test('toggling the star off and on keeps the note', async ({ player }) => {
+  await openDictionary(player, ['veloce.adj'], 'Una nota');
+  await player.tap('veloce', 'veloce is saved', 'Save veloce to dictionary');
+  await expect(player.control('textbox', 'Personal note')).toHaveValue('Una nota');
 });

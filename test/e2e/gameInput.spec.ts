@@ -57,7 +57,8 @@ test.describe('a 60-second round', () => {
 });
 
 test.describe('Hard, expecting "felicità"', () => {
-  test.beforeEach(async ({ player }) => {
+  test.beforeEach(async ({ player, page }) => {
+    await page.clock.install();
     await player.open({ records: [pausedOn('hard', 'gioia.noun', 'synonym')] });
     await player.tap('Resume');
   });
@@ -71,6 +72,12 @@ test.describe('Hard, expecting "felicità"', () => {
   test('a missing accent is explained', async ({ player, page }) => {
     await player.type('felicita');
     await expect(page.getByRole('alert')).toContainText('only the accent was off');
+  });
+
+  test('a repeated Enter does not dismiss the feedback', async ({ player, page }) => {
+    await player.freezeTime();
+    await page.keyboard.type('tavolo\n\n');
+    await expect(player.button('See results')).toBeVisible();
   });
 
   test('the accent row appends a vowel', async ({ player, page }) => {
@@ -126,4 +133,16 @@ test('the prompt and the options are marked as Italian', async ({ player }) => {
   await player.startRound('Easy');
   await expect(player.title()).toHaveAttribute('lang', 'it');
   await expect(player.options().first()).toHaveAttribute('lang', 'it');
+});
+
+test('the last option stays visible above the feedback on a small phone', async ({
+  player,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 647 });
+  await player.open();
+  await player.startRound('Medium');
+  await player.options().first().click();
+  await expect(player.button('Continue')).toBeVisible();
+  await expect(player.options().last()).toBeInViewport({ ratio: 1 });
 });

@@ -42,3 +42,16 @@ test('two players finish a match on the same questions', async ({ player, page }
   await player.tap('Matches');
   await expect(player.text('Lost 1–3')).toBeVisible();
 });
+
+test('a slow sign-in does not open Matches over a round', async ({ player, page }) => {
+  await page.clock.install();
+  await player.open({ raw: { 'dev.switches': '{"connection":"slow"}' } });
+  await player.tap('Multiplayer', 'Game network match');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await player.freezeTime();
+  await player.confirm('Sign in');
+  await player.tap('Create code');
+  await player.sitOutCountdown();
+  await page.clock.runFor(2000);
+  await expect(page.getByRole('timer')).toHaveText('58 s');
+});

@@ -7,6 +7,7 @@ import {
   launchPopulatedApp,
   relaunchApp,
 } from '../support/launchApp';
+import { FIRST_DAY } from '../support/roundDriver';
 
 test('a round in progress is restored paused after a relaunch', async () => {
   const app = await launchApp();
@@ -74,4 +75,13 @@ test('resetting statistics empties totals, days and word memory', async () => {
   await app.resetStatistics();
   const { stats, days, memory } = (await relaunchApp(app)).currentProgress();
   expect([stats.total, days.total, memory.total]).toEqual([EMPTY_STATS, {}, {}]);
+});
+
+test('a replay of the daily challenge after a reset keeps the first result', async () => {
+  const app = await launchApp();
+  const occasion = { kind: 'daily', day: FIRST_DAY };
+  await completeRound(app, app.timedPlan(occasion), '+-');
+  await app.resetStatistics();
+  await completeRound(app, app.timedPlan(occasion), '+++');
+  expect(app.currentStats().lastDaily.marks).toEqual([true, false]);
 });
