@@ -3,6 +3,7 @@ import { openBank } from '@/engine/bank';
 import type { Deck } from '@/engine/deck';
 import { itemAt } from '@/engine/random';
 import type { Category, CategoryId, Word } from '@/engine/word';
+import { processAcrossFrames } from './scheduling';
 
 // Each file is required inside a function, so that it is parsed only when first needed.
 const WORDS: Record<CategoryId, () => Word[]> = {
@@ -49,3 +50,10 @@ export const bank = openBank({
   exclusions: (categoryId) => EXCLUSIONS[categoryId](),
   deck: (version) => itemAt(DECKS, version - 1)(),
 });
+
+/** Parses the given categories in the background, so that no question has to wait for one. */
+export const prefetchCategories = (categoryIds: readonly CategoryId[]) =>
+  processAcrossFrames(categoryIds, (categoryId) => {
+    bank.words(categoryId);
+    bank.exclusions(categoryId);
+  });

@@ -2,14 +2,12 @@ import { useDeferredValue } from 'react';
 import { buildIndex, prepareIndexRow, type IndexRow } from '@/engine/search';
 import { CATEGORY_IDS } from '@/engine/word';
 import { bank } from '@/lib/bank';
-import { waitForNextFrame } from '@/lib/scheduling';
+import { processAcrossFrames } from '@/lib/scheduling';
 import { currentlyUnlocked, lookUp, useUnlocked, type Unlocked } from './access';
 import { useDictionary } from './dictionary';
 
 export const SHELVES = ['saved', 'all'] as const;
 export type Shelf = (typeof SHELVES)[number];
-
-const PREFETCH_BUDGET_MS = 8;
 
 const indexCache = new WeakMap<readonly string[], { unlocked: Unlocked; index: IndexRow[] }>();
 
@@ -35,17 +33,6 @@ export function useShelf(shelf: Shelf) {
   // Deferred, so that a tap on a star does not wait for the index to be rebuilt.
   const savedIds = useDeferredValue(useDictionary((dictionary) => dictionary.savedIds));
   return getIndex(shelf === 'all' ? getBankWordIds() : savedIds, unlocked);
-}
-
-async function processAcrossFrames<T>(items: readonly T[], processItem: (item: T) => void) {
-  let deadline = 0;
-  for (const item of items) {
-    if (performance.now() > deadline) {
-      await waitForNextFrame();
-      deadline = performance.now() + PREFETCH_BUDGET_MS;
-    }
-    processItem(item);
-  }
 }
 
 /** Indexes the saved words in the background, so that the dictionary does not parse on opening. */

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Frame } from '@/components/core/Frame';
 import { markLook } from '@/components/core/looks';
@@ -27,6 +27,8 @@ export function PlayView({ round }: { round: Round }) {
   const judged = inSheet ?? inStrip;
   const answer = (given: string) => sendToRound({ type: 'answer', questionNumber: number, given });
 
+  // The hearts and the streak update one frame later, so that they do not delay the feedback.
+  const deferredRound = useDeferredValue(round);
   const isMotionReduced = useReducedMotion();
   const scroll = useRef<ScrollView>(null);
   useEffect(() => {
@@ -70,7 +72,7 @@ export function PlayView({ round }: { round: Round }) {
         </>
       }
     >
-      <Scoreline round={round} />
+      <Scoreline round={deferredRound} />
       <Prompt question={question} />
       {!isTyped && <Options key={number} question={question} answer={inSheet} onChoose={answer} />}
     </Frame>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useT } from '@/components/core/appearance';
 import { Button } from '@/components/core/Button';
 import { ButtonBar, Frame } from '@/components/core/Frame';
@@ -10,7 +10,7 @@ import { CategoryTile } from '@/components/play/CategoryTile';
 import { useStart } from '@/components/play/useStart';
 import { sum } from '@/engine/stats';
 import type { CategoryId } from '@/engine/word';
-import { CATEGORIES } from '@/lib/bank';
+import { CATEGORIES, prefetchCategories } from '@/lib/bank';
 import { useGo, type ScreenProps } from '@/lib/navigation';
 import type { CategoryChoice } from '@/storage/settings';
 import { useUnlocked } from '@/store/access';
@@ -31,6 +31,7 @@ export function CategoryPickerScreen({ route }: ScreenProps<'CategoryPicker'>) {
   const isMixed = choice === 'mixed';
   const ticked = isMixed ? [] : choice.filter((id) => unlocked.includes(id));
   const playing = isMixed ? unlocked : ticked;
+  useEffect(() => void prefetchCategories(playing), [playing]);
 
   // The locked category that led to Premium is ticked as soon as it unlocks.
   const [wanted, setWanted] = useState<CategoryId | null>(null);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CodeCard } from '@/components/challenge/CodeCard';
 import { useT } from '@/components/core/appearance';
 import { Button } from '@/components/core/Button';
+import { Deferred } from '@/components/core/Deferred';
 import { ButtonBar, Frame } from '@/components/core/Frame';
 import { layout } from '@/components/core/layout';
 import { Notice } from '@/components/core/Notice';
@@ -109,26 +110,28 @@ function Results({ result }: { result: Result }) {
       {code && leadsWithCode && <CodeCard code={code} />}
       <ResultFigures round={round} />
       {hasBadge && <NewBadges badges={newBadges} />}
-      <MissedWords answers={round.answers} />
-      <View style={layout.stack}>
-        {code && !leadsWithCode && (
-          <Button
-            look="outline"
-            icon="qr-code-outline"
-            label={t('results.share')}
-            onPress={() => go.to('ShareCode', { code })}
-          />
-        )}
-        {round.answers.length > 0 && (
-          <Button
-            look="outline"
-            icon="eye-outline"
-            label={t('answers.title')}
-            onPress={() => go.to('Answers')}
-          />
-        )}
-        {boardId && hasNetwork && <SubmitScore boardId={boardId} score={round.score} />}
-      </View>
+      <Deferred>
+        <MissedWords answers={round.answers} />
+        <View style={layout.stack}>
+          {code && !leadsWithCode && (
+            <Button
+              look="outline"
+              icon="qr-code-outline"
+              label={t('results.share')}
+              onPress={() => go.to('ShareCode', { code })}
+            />
+          )}
+          {round.answers.length > 0 && (
+            <Button
+              look="outline"
+              icon="eye-outline"
+              label={t('answers.title')}
+              onPress={() => go.to('Answers')}
+            />
+          )}
+          {boardId && hasNetwork && <SubmitScore boardId={boardId} score={round.score} />}
+        </View>
+      </Deferred>
     </Frame>
   );
 }

@@ -46,6 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         tabIndex={0}
         aria-live="polite"
         showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.pages}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
           setIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
@@ -87,6 +88,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
 const useStyles = themedStyles((colors) => ({
   skip: { alignSelf: 'flex-end' },
+  pages: { alignItems: 'center' },
   slide: { gap: space.lg, paddingHorizontal: space.sm },
   dots: { marginBottom: space.sm },
   dot: { width: 8, height: 8, borderRadius: radius.circle, backgroundColor: colors.border },
