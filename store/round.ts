@@ -1,9 +1,11 @@
+import { useDeferredValue } from 'react';
 import { create } from 'zustand';
 import { BADGES, type Badge } from '@/engine/badges';
 import { logStart } from '@/engine/challenges';
 import {
   boardOf,
   isOver,
+  lastAnswer,
   recordOf,
   timeLeft,
   type Round,
@@ -30,6 +32,13 @@ export const usePlay = create<{ round: Round | null; result: Result | null }>(()
   round: null,
   result: null,
 }));
+
+/** The answer that the feedback sheet shows, or undefined while a question is open. */
+export const useFeedbackAnswer = () =>
+  usePlay(({ round }) => (round?.showingFeedback ? lastAnswer(round) : undefined));
+
+/** The round, updated one render later. For indicators that must not delay the feedback. */
+export const useDeferredRound = () => useDeferredValue(usePlay(({ round }) => round));
 
 async function finalizeRound(endedRound: Round) {
   const round = recordOf(endedRound);

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useT } from '@/components/core/appearance';
 import { Icon } from '@/components/core/Icon';
@@ -7,9 +8,9 @@ import { Tappable } from '@/components/core/Tappable';
 import { TapShield } from '@/components/core/TapShield';
 import { Text } from '@/components/core/Text';
 import type { Question } from '@/engine/question';
-import type { Answer } from '@/engine/round';
 import { DOUBLE_TAP_MS } from '@/engine/roundReducer';
 import { IN_ITALIAN } from '@/lib/accessibility';
+import { useFeedbackAnswer } from '@/store/round';
 import { radius, space } from '@/theme';
 
 const TEXT_COLORS = { open: 'ink', right: 'onAction', wrong: 'onAction', passed: 'muted' } as const;
@@ -49,21 +50,29 @@ function OptionRow({ option, state, onChoose }: RowProps) {
 
 interface Props {
   question: Question;
-  answer: Answer | undefined;
   onChoose: (option: string) => void;
 }
 
 /** Key it by question, so that a finger held down on one question cannot answer the next. */
-export function Options({ question, answer, onChoose }: Props) {
-  const stateOf = (option: string): OptionState => {
+export function Options({ question, onChoose }: Props) {
+  const answer = useFeedbackAnswer();
+  // The unmarked options fade one render later, so that they do not delay the feedback.
+  const shouldFade = useDeferredValue(answer !== undefined);
+  const getOptionState = (option: string): OptionState => {
     if (!answer) return 'open';
     if (option === question.answer) return 'right';
-    return option === answer.given ? 'wrong' : 'passed';
+    if (option === answer.given) return 'wrong';
+    return shouldFade ? 'passed' : 'open';
   };
   return (
     <View role="group" aria-label={useT()('game.options')} style={layout.stack}>
       {question.options.map((option) => (
-        <OptionRow key={option} option={option} state={stateOf(option)} onChoose={onChoose} />
+        <OptionRow
+          key={option}
+          option={option}
+          state={getOptionState(option)}
+          onChoose={onChoose}
+        />
       ))}
       <TapShield ms={DOUBLE_TAP_MS} />
     </View>

@@ -1,5 +1,6 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { Deferred } from '@/components/core/Deferred';
 import { Frame } from '@/components/core/Frame';
 import { markLook } from '@/components/core/looks';
 import { MODES } from '@/engine/modes';
@@ -7,6 +8,7 @@ import { isOver, lastAnswer, questionNumber, type Round } from '@/engine/round';
 import { useReducedMotion } from '@/lib/accessibility';
 import { useBackButton } from '@/lib/backButton';
 import { useKeys } from '@/lib/keys';
+import { waitForNextFrame } from '@/lib/scheduling';
 import { sendToRound } from '@/store/round';
 import { FeedbackSheet } from './FeedbackSheet';
 import { FeedbackStrip } from './FeedbackStrip';
@@ -16,65 +18,73 @@ import { Prompt } from './Prompt';
 import { Scoreline } from './Scoreline';
 import { TypedAnswer } from './TypedAnswer';
 
-const proceed = () => sendToRound({ type: 'continue' });
+const continueRound = () => sendToRound({ type: 'continue' });
 
+/** Scrolls to the prompt for a new question, and to the options when the sheet takes their space. */
+function useAutoScroll(currentNumber: number, shouldShowOptions: boolean) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    if (currentNumber > 1) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [currentNumber]);
+  useEffect(() => {
+    if (!shouldShowOptions) return;
+    void waitForNextFrame().then(() =>
+      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+    );
+  }, [shouldShowOptions, isMotionReduced]);
+  return scrollRef;
+}
+
+/** The children read the answer from the store, so that an answer does not re-render the layout. */
 export function PlayView({ round }: { round: Round }) {
   const { question, showingFeedback } = round;
-  const number = questionNumber(round);
+  const currentNumber = questionNumber(round);
   const isTyped = question.options.length === 0;
-  const inSheet = showingFeedback ? lastAnswer(round) : undefined;
-  const inStrip = MODES[round.mode].clock === 'round' ? lastAnswer(round) : undefined;
-  const judged = inSheet ?? inStrip;
-  const answer = (given: string) => sendToRound({ type: 'answer', questionNumber: number, given });
+  const hasRoundClock = MODES[round.mode].clock === 'round';
+  const shownAnswer = showingFeedback || hasRoundClock ? lastAnswer(round) : undefined;
+  const isLast = isOver(round);
+  const submitAnswer = (given: string) =>
+    sendToRound({ type: 'answer', questionNumber: currentNumber, given });
 
-  // The hearts and the streak update one frame later, so that they do not delay the feedback.
-  const deferredRound = useDeferredValue(round);
-  const isMotionReduced = useReducedMotion();
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (number > 1) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [number]);
-  // On a small screen, the feedback sheet takes the space of the last options.
-  const scrollToOptions = () => scroll.current?.scrollToEnd({ animated: !isMotionReduced });
-  useBackButton(() => sendToRound({ type: isOver(round) ? 'continue' : 'pause' }));
+  const scrollRef = useAutoScroll(currentNumber, showingFeedback && !isTyped);
+  useBackButton(() => sendToRound({ type: isLast ? 'continue' : 'pause' }));
   useKeys((key) => {
     const option = question.options[Number(key) - 1];
-    if (option) answer(option);
-    if (key === 'Enter') proceed();
+    if (option) submitAnswer(option);
+    if (key === 'Enter') continueRound();
   });
 
   return (
     <Frame
       background="surface"
-      scrollRef={scroll}
-      header={<GameHeader round={round} />}
-      footerColor={judged && `${markLook(judged.correct).tone}Fill`}
+      scrollRef={scrollRef}
+      header={<GameHeader />}
+      footerColor={shownAnswer && `${markLook(shownAnswer.correct).tone}Fill`}
       footer={
         <>
           {isTyped && (
             <TypedAnswer
-              questionNumber={number}
+              questionNumber={currentNumber}
               answered={showingFeedback}
-              onSubmit={answer}
-              onContinue={proceed}
+              onSubmit={submitAnswer}
+              onContinue={continueRound}
             />
           )}
-          {inSheet && (
-            <FeedbackSheet
-              question={question}
-              answer={inSheet}
-              isLast={isOver(round)}
-              onLayout={isTyped ? undefined : scrollToOptions}
-              onContinue={proceed}
-            />
+          {!hasRoundClock && (
+            <Deferred>
+              <FeedbackSheet question={question} isLast={isLast} onContinue={continueRound} />
+            </Deferred>
           )}
-          {inStrip && <FeedbackStrip key={number} answer={inStrip} />}
+          {hasRoundClock && shownAnswer && (
+            <FeedbackStrip key={currentNumber} answer={shownAnswer} />
+          )}
         </>
       }
     >
-      <Scoreline round={deferredRound} />
+      <Scoreline />
       <Prompt question={question} />
-      {!isTyped && <Options key={number} question={question} answer={inSheet} onChoose={answer} />}
+      {!isTyped && <Options key={currentNumber} question={question} onChoose={submitAnswer} />}
     </Frame>
   );
 }

@@ -5,14 +5,17 @@ import { Pop } from '@/components/core/Pop';
 import { Tag } from '@/components/core/Tag';
 import { Text } from '@/components/core/Text';
 import { MODES } from '@/engine/modes';
-import { questionNumber, scoreToBeat, type Round } from '@/engine/round';
+import { questionNumber, scoreToBeat } from '@/engine/round';
+import { useDeferredRound } from '@/store/round';
 import { space } from '@/theme';
 import { Hearts } from './Hearts';
 
 const SHORTEST_STREAK = 3;
 
-export function Scoreline({ round }: { round: Round }) {
+export function Scoreline() {
   const t = useT();
+  const round = useDeferredRound();
+  if (!round) return null;
   const { source, livesLeft, streak } = round;
   const { lives } = MODES[round.mode];
   const number = questionNumber(round);
