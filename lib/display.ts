@@ -2,6 +2,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, useWindowDimensions } from 'react-native';
 import type { Theme } from '@/theme';
 
+export { useLocales } from 'expo-localization';
+
 export interface Surroundings {
   theme: Theme;
   followsSystem: boolean;

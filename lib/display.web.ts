@@ -6,6 +6,11 @@ const browserTextScale =
 
 export const useTextScale = () => browserTextScale;
 
+// expo-localization also builds a number format for each locale, which delays start-up.
+const browserLocales = navigator.languages.map((tag) => ({ languageCode: tag.split('-')[0] }));
+
+export const useLocales = () => browserLocales;
+
 export function dressSurroundings({ theme, language }: Surroundings) {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = theme.scheme;

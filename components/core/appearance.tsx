@@ -1,7 +1,6 @@
-import { useLocales } from 'expo-localization';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { dressSurroundings, useTextScale } from '@/lib/display';
+import { dressSurroundings, useLocales, useTextScale } from '@/lib/display';
 import { bestLanguage, TRANSLATORS, type Language } from '@/lib/language';
 import { useSettings } from '@/store/profile';
 import { COLUMN_WIDTH, themes, type Theme } from '@/theme';
