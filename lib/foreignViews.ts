@@ -5,3 +5,5 @@ import type { View } from 'react-native';
 export function makeInert(_view: View | null) {}
 
 export function nameEnclosingDialog(_view: View | null, _name: string) {}
+
+export function reportScrollOffset(_scrollNode: unknown) {}

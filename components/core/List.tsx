@@ -1,7 +1,8 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Activity, useRef } from 'react';
+import { Activity, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
+import { reportScrollOffset } from '@/lib/foreignViews';
 
 // When enabled, FlashList shifts the scroll offset whenever a search reorders the rows.
 const DISABLED_POSITION_TRACKING = { disabled: true };
@@ -14,6 +15,10 @@ export function List<T>({ onEndReached, ...props }: FlashListProps<T>) {
   // A browser measures the rows of an inactive screen as 0 high, so FlashList would render them all.
   const isSuspended =
     Platform.OS === 'web' && !isFocused && (props.data?.length ?? 0) > MAX_HIDDEN_ROW_COUNT;
+  useEffect(() => {
+    if (isFocused) reportScrollOffset(listRef.current?.getScrollableNode());
+  }, [isFocused]);
+
   return (
     <Activity mode={isSuspended ? 'hidden' : 'visible'}>
       <FlashList
