@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 const MUSIC_LEVEL = 0.5;
 
 /** A browser downloads each sound at once, so that it still plays offline. */
-const playerFor = (sound: number) =>
+const createSoundPlayer = (sound: number) =>
   createAudioPlayer(sound, { downloadFirst: Platform.OS === 'web' });
 
 /** Makes the players, which live as long as the app does. */
@@ -16,14 +16,14 @@ export async function openAudio() {
     // False respects the iPhone's silent switch, but would also mute an Android phone on vibrate.
     playsInSilentMode: Platform.OS !== 'ios',
   });
-  const music = playerFor(require('@/assets/sounds/music.mp3'));
+  const music = createSoundPlayer(require('@/assets/sounds/music.mp3'));
   music.loop = true;
   const effects = {
-    right: playerFor(require('@/assets/sounds/right.wav')),
-    wrong: playerFor(require('@/assets/sounds/wrong.wav')),
-    tick: playerFor(require('@/assets/sounds/tick.wav')),
-    finish: playerFor(require('@/assets/sounds/finish.wav')),
-    badge: playerFor(require('@/assets/sounds/badge.wav')),
+    right: createSoundPlayer(require('@/assets/sounds/right.wav')),
+    wrong: createSoundPlayer(require('@/assets/sounds/wrong.wav')),
+    tick: createSoundPlayer(require('@/assets/sounds/tick.wav')),
+    finish: createSoundPlayer(require('@/assets/sounds/finish.wav')),
+    badge: createSoundPlayer(require('@/assets/sounds/badge.wav')),
   };
 
   return {

@@ -22,11 +22,11 @@ async function writeSubset(name: string, source: string, characters: string) {
   );
 }
 
-function iconsInUse() {
-  const sources = ['app', 'screens', 'components'].flatMap((folder) =>
-    readdirSync(folder, { recursive: true, encoding: 'utf8' })
+function findUsedIcons() {
+  const sources = ['app', 'screens', 'components'].flatMap((directory) =>
+    readdirSync(directory, { recursive: true, encoding: 'utf8' })
       .filter((file) => /\.tsx?$/.test(file))
-      .map((file) => `${folder}/${file}`),
+      .map((file) => `${directory}/${file}`),
   );
   const code = [...sources, 'assets/badges.json']
     .map((file) => readFileSync(file, 'utf8'))
@@ -52,7 +52,7 @@ async function writeFonts() {
     'assets/fonts/Inter-LICENSE.txt',
   );
 
-  const icons = iconsInUse();
+  const icons = findUsedIcons();
   writeFileSync('assets/fonts/Ionicons.json', `${JSON.stringify(icons, null, 2)}\n`);
   await writeSubset(
     'Ionicons',

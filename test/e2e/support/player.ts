@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { acceptedAnswers } from '@/engine/word';
 import { allWords, readBank } from '@/scripts/bank/bankFolder';
 import { asStoredText, WELCOMED } from '@/scripts/bench/madeUpPlay';
-import { waitForStartup } from '@/scripts/waitForStartup';
 import { DEV_URL } from './addresses';
+import { waitForStartup } from './waitForStartup';
 import { en } from '../../support/translations';
 
 export const bank = readBank();
