@@ -15,6 +15,8 @@ interface Props {
   /** Spoken as soon as it appears. */
   urgent?: boolean;
   action?: ReactNode;
+  /** Passed to the `Text` of `message`. */
+  fitBeside?: number;
 }
 
 export function Notice({
@@ -24,6 +26,7 @@ export function Notice({
   icon = 'information-circle',
   urgent,
   action,
+  fitBeside,
 }: Props) {
   const backgroundColor = useColors()[`${tone}Fill`];
   const cramped = useCramped();
@@ -37,7 +40,7 @@ export function Notice({
             {title}
           </Text>
         )}
-        <Text variant="small" color={tone}>
+        <Text variant="small" color={tone} fitBeside={fitBeside}>
           {message}
         </Text>
       </View>

@@ -38,6 +38,8 @@ export function AnswerCard({ answer, bankVersion }: { answer: Answer; bankVersio
         {...markLook(correct)}
         title={t(correct ? 'answers.right' : 'answers.wrong')}
         message={given === null ? t('feedback.timeUp') : t('answers.given', { given })}
+        // A typed answer can be 60 characters long, so it wraps instead of shrinking.
+        fitBeside={options.length > 0 ? 150 : undefined}
         action={
           <IconButton
             icon="flag-outline"

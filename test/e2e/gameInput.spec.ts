@@ -107,17 +107,28 @@ test.describe('Hard, expecting "felicità"', () => {
   });
 });
 
-test('long options fit at 320 pt with 200% text', async ({ player, page, context }) => {
-  const options = ['sproporzionatezza', 'incomprensibilità', 'eco', 'imperturbabilità'];
-  const question = { options, answer: options[3], accepted: [options[3]] };
-  await page.setViewportSize({ width: 320, height: 568 });
-  const session = await context.newCDPSession(page);
-  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await player.open({ records: [pausedOn('medium', 'calma.noun', 'synonym', question)] });
-  await player.tap('Resume');
-  await inspect(page, 'long-options');
-  await player.tap('imperturbabilità');
-  await expect(page.getByRole('alert')).toContainText('Correct!');
+test.describe('at 320 pt with 200% text', () => {
+  test.beforeEach(async ({ player, page, context }) => {
+    const options = ['sproporzionatezza', 'incomprensibilità', 'eco', 'imperturbabilità'];
+    const question = { options, answer: options[3], accepted: [options[3]] };
+    await page.setViewportSize({ width: 320, height: 568 });
+    const session = await context.newCDPSession(page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await player.open({ records: [pausedOn('medium', 'calma.noun', 'synonym', question)] });
+    await player.tap('Resume');
+  });
+
+  test('long options fit', async ({ player, page }) => {
+    await inspect(page, 'long-options');
+    await player.tap('imperturbabilità');
+    await expect(page.getByRole('alert')).toContainText('Correct!');
+  });
+
+  test('a long answer fits in Review answers', async ({ player, page }) => {
+    await player.tap('sproporzionatezza', 'Pause', 'End round', 'Review answers');
+    await expect(player.text('You answered: sproporzionatezza')).toBeVisible();
+    await inspect(page, 'long-answer');
+  });
 });
 
 test('the label of the star names its word and state', async ({ player }) => {

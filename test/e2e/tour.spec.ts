@@ -33,12 +33,19 @@ const SETUPS = [
   },
 ];
 
+/** Runs in the page. Makes every run ask the same words, so that a layout failure is reproducible. */
+function seedRandomValues() {
+  let callCount = 0;
+  crypto.getRandomValues = (values) => values.fill(Math.imul(++callCount, 0x9e3779b1) >>> 4);
+}
+
 for (const { name, t, textSize, options } of SETUPS) {
   test.describe(name, () => {
     test.use(options);
     test.slow();
     test.beforeEach(async ({ page, player, context }) => {
       player.texts = t;
+      await page.addInitScript(seedRandomValues);
       await page.clock.install();
       if (textSize)
         await (
